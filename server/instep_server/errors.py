@@ -63,7 +63,8 @@ class DatabaseUnavailableError(DomainError):
 def describe_errors(*error_classes: type[DomainError]) -> dict[int | str, dict[str, Any]]:
     """Return the OpenAPI `responses` of a route that uses the database."""
     descriptions: dict[int, list[str]] = {}
-    for error_class in (*error_classes, DatabaseUnavailableError):
+    all_classes: list[type[DomainError]] = [*error_classes, DatabaseUnavailableError]
+    for error_class in all_classes:
         description = f"`{error_class.code}`: {error_class.__doc__}"
         descriptions.setdefault(error_class.status_code, []).append(description)
     return {

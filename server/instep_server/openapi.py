@@ -1,6 +1,8 @@
-"""Prints the OpenAPI document. Needs no settings and no database."""
+"""Writes the OpenAPI document to the path in its argument. Needs no settings and no database."""
 
 import json
+import sys
+from pathlib import Path
 from typing import Any
 
 from instep_server.app import create_unconfigured_app
@@ -16,4 +18,4 @@ def build_openapi_document() -> dict[str, Any]:
 
 
 if __name__ == "__main__":
-    print(json.dumps(build_openapi_document(), indent=2))
+    Path(sys.argv[1]).write_text(json.dumps(build_openapi_document(), indent=2))

@@ -17,6 +17,7 @@ def get_uvicorn_options(settings: Settings) -> dict[str, Any]:
         "host": settings.api_host,
         "port": settings.api_port,
         "workers": settings.api_worker_count,
+        "log_level": settings.log_level,
         "forwarded_allow_ips": settings.trusted_proxies,
         "ws_max_size": MAX_WEBSOCKET_MESSAGE_BYTES,
         "server_header": False,

@@ -54,6 +54,7 @@ class Settings(DatabaseSettings):
     api_host: str = "127.0.0.1"
     api_port: int = 8000
     api_worker_count: PositiveInt = 1
+    log_level: Literal["info", "warning", "error"] = "info"
     database_pool_size: PositiveInt = 10
     cors_origins: CommaSeparatedList = []
     trusted_proxies: CommaSeparatedList = []

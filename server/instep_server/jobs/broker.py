@@ -19,14 +19,13 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.task_ignore_result = True
     celery.conf.broker_connection_max_retries = None
     if settings.celery_broker_url:
-        celery.conf.broker_url = settings.celery_broker_url.get_secret_value()
+        celery.conf.update(broker_url=settings.celery_broker_url.get_secret_value())
     else:
         database_url = settings.sqlalchemy_url.render_as_string(hide_password=False)
-        celery.conf.broker_url = f"sqla+{database_url}"
-        celery.conf.broker_transport_options = {
-            "pool_pre_ping": True,
-            "connect_args": CONNECTION_PARAMETERS,
-        }
+        celery.conf.update(
+            broker_url=f"sqla+{database_url}",
+            broker_transport_options={"pool_pre_ping": True, "connect_args": CONNECTION_PARAMETERS},
+        )
     return celery
 
 
