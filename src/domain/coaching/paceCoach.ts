@@ -1,0 +1,73 @@
+import type {Cue} from '../model/cue';
+import type {Units} from '../model/profile';
+import type {FormTargets, PaceGoal} from '../model/run';
+import type {Sample} from '../model/sample';
+import {isDisplayablePace} from '../units/pace';
+import {createPaceCue, getPaceAdvice, PaceCueSchedule} from './paceCues';
+import {classifyPace, PaceStatusTracker, type PaceStatus} from './paceStatus';
+
+/** `settling`: the 30 s window is filling. `measuring`: GPS has not yet established the scale. */
+export type LivePaceStatus = PaceStatus | 'settling' | 'measuring' | 'standing';
+
+export interface PaceFeedback {
+  status: LivePaceStatus;
+  /** What to change. Null unless `status` is a `PaceStatus`. */
+  advice: string | null;
+}
+
+export interface PaceCoachContext {
+  units: Units;
+  minIntervalS: number;
+  isScaleEstablished: boolean;
+}
+
+/** Turns the rolling pace into a status for the screen, and into pace cues. */
+export class PaceCoach {
+  private readonly tracker: PaceStatusTracker;
+  private readonly schedule = new PaceCueSchedule();
+  private feedback: PaceFeedback = {status: 'settling', advice: null};
+
+  constructor(
+    private readonly goal: PaceGoal,
+    private readonly formTargets: FormTargets | null,
+    lastSample?: Sample,
+  ) {
+    this.tracker = new PaceStatusTracker(goal, lastSample);
+  }
+
+  addSample(sample: Sample, context: PaceCoachContext): Cue | null {
+    this.tracker.addSample(sample);
+    const status = this.tracker.getStatus();
+    const rollingPaceSPerKm = this.tracker.getRollingPaceSPerKm();
+    if (!isDisplayablePace(sample.paceSPerKm)) {
+      this.feedback = {status: sample.distanceM > 0 ? 'standing' : 'settling', advice: null};
+      return null;
+    }
+    if (!context.isScaleEstablished || status === null || rollingPaceSPerKm === null) {
+      this.feedback = {status: context.isScaleEstablished ? 'settling' : 'measuring', advice: null};
+      return null;
+    }
+    // The advice changes only with the status or a cue, so that the banner stays readable.
+    if (this.feedback.status !== status) {
+      this.feedback = {status, advice: getPaceAdvice(status, sample, this.formTargets).text};
+    }
+    const {targetPaceS, tolerancePct} = this.goal;
+    const isCorrecting = classifyPace(sample.paceSPerKm, targetPaceS, tolerancePct) !== status;
+    if (!this.schedule.isDue(status, sample.t, context.minIntervalS, isCorrecting)) {
+      return null;
+    }
+    this.schedule.recordAnnouncement(status, sample.t);
+    const advice = getPaceAdvice(status, sample, this.formTargets);
+    this.feedback = {status, advice: advice.text};
+    return createPaceCue(status, rollingPaceSPerKm, advice, context.units);
+  }
+
+  restartAfterPause(): void {
+    this.tracker.restartWindow();
+    this.feedback = {status: 'settling', advice: null};
+  }
+
+  getFeedback(): PaceFeedback {
+    return this.feedback;
+  }
+}

@@ -1,0 +1,63 @@
+import {START_PROGRESS, type RunProgress} from '../analysis/progress';
+import {computeSplitPaceS, findSplitBoundaries} from '../analysis/splits';
+import type {Cue} from '../model/cue';
+import type {Units} from '../model/profile';
+import {convertPaceFromUnits} from '../units/conversion';
+import {formatDuration, formatPaceWithUnit} from '../units/format';
+import {isDisplayablePace} from '../units/pace';
+import {formatSpokenTimeGap, type GoalProgress} from './goalProgress';
+import {formatSpokenPace} from './speechText';
+
+const SPLIT_NAMES: Record<Units, string> = {km: 'Kilometre', mi: 'Mile'};
+
+export interface CompletedSplit {
+  /** Starts at 1. */
+  index: number;
+  units: Units;
+  paceSPerKm: number;
+  endS: number;
+}
+
+/** Detects the boundaries of one unit as a run's points arrive. */
+export class SplitTracker {
+  private lastPoint = START_PROGRESS;
+  private lastBoundary = START_PROGRESS;
+
+  constructor(private readonly units: Units) {}
+
+  /** Returns the latest split that ended between the previous point and `point`. */
+  addPoint(point: RunProgress): CompletedSplit | null {
+    let split: CompletedSplit | null = null;
+    for (const boundary of findSplitBoundaries(this.lastPoint, point, this.units)) {
+      const paceS = computeSplitPaceS(this.lastBoundary, boundary, this.units);
+      split = {
+        index: boundary.index,
+        units: this.units,
+        paceSPerKm: convertPaceFromUnits(paceS, this.units),
+        endS: boundary.t,
+      };
+      this.lastBoundary = boundary;
+    }
+    this.lastPoint = point;
+    return split;
+  }
+}
+
+export function createSplitCue(split: CompletedSplit, progress: GoalProgress | null): Cue {
+  const {index, units, paceSPerKm, endS} = split;
+  const title = `${SPLIT_NAMES[units]} ${index}`;
+  const sentences = [title];
+  if (isDisplayablePace(paceSPerKm)) {
+    sentences.push(formatSpokenPace(paceSPerKm, units));
+  }
+  if (progress !== null && !progress.isReached) {
+    sentences.push(formatSpokenTimeGap(progress.aheadS));
+  }
+  return {
+    type: 'split',
+    code: 'split',
+    title,
+    detail: `${formatPaceWithUnit(paceSPerKm, units)} · ${formatDuration(endS)} in total`,
+    speechText: `${sentences.join('. ')}.`,
+  };
+}

@@ -1,0 +1,72 @@
+import type {Cue} from '../model/cue';
+import type {DeviceKind, Foot} from '../model/device';
+import type {RunType} from '../model/run';
+
+/** A battery at or under this level gets one warning per run. */
+export const LOW_BATTERY_PCT = 10;
+
+const INSOLE_NAMES: Record<Foot, string> = {left: 'Left insole', right: 'Right insole'};
+
+const DEVICE_NAMES: Record<DeviceKind, string> = {
+  insoleLeft: INSOLE_NAMES.left,
+  insoleRight: INSOLE_NAMES.right,
+  hrStrap: 'Heart-rate strap',
+};
+
+function createWarning(code: string, title: string, detail: string, spokenDetail = ''): Cue {
+  return {type: 'warning', code, title, detail, speechText: `${title}. ${spokenDetail}`.trim()};
+}
+
+export function createInsoleLostCue(foot: Foot): Cue {
+  return createWarning(
+    'insoleDisconnected',
+    `${INSOLE_NAMES[foot]} disconnected`,
+    'Still recording. Reconnecting…',
+    'Still recording.',
+  );
+}
+
+export function createBothInsolesLostCue(runType: RunType): Cue {
+  const detail =
+    runType === 'outdoor' ? 'Still recording with GPS.' : 'Time runs on, but distance has stopped.';
+  return createWarning('insoleDisconnected', 'Both insoles disconnected', detail, detail);
+}
+
+export function createInsoleBackCue(foot: Foot): Cue {
+  return createWarning(
+    'insoleReconnected',
+    `${INSOLE_NAMES[foot]} reconnected`,
+    'Its steps count again.',
+  );
+}
+
+export function createStrapLostCue(): Cue {
+  return createWarning(
+    'strapDisconnected',
+    'Heart-rate strap disconnected',
+    'Still recording. Reconnecting…',
+  );
+}
+
+export function createStrapBackCue(): Cue {
+  return createWarning('strapReconnected', 'Heart-rate strap reconnected', 'Heart rate is back.');
+}
+
+export function createBatteryLowCue(kind: DeviceKind, batteryPct: number): Cue {
+  return createWarning(
+    'batteryLow',
+    `${DEVICE_NAMES[kind]} battery low`,
+    `${batteryPct}% left. Charge it after this run.`,
+    `${batteryPct} percent left.`,
+  );
+}
+
+export function createStorageFailureCue(): Cue {
+  const detail = 'Still recording. Free up some space.';
+  return createWarning('storageFailed', 'Your phone can’t save', detail, detail);
+}
+
+export function createLocationRevokedCue(): Cue {
+  const detail = 'Your steps measure the distance.';
+  return createWarning('locationRevoked', 'Location is off', detail, detail);
+}
