@@ -22,3 +22,11 @@ export function computeMedian(values: readonly number[]): number | null {
 export function interpolateLinear(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
+
+/** The sample standard deviation. Returns 0 for fewer than 2 `values`. */
+export function computeStandardDeviation(values: readonly number[]): number {
+  const mean = computeMean(values);
+  return mean === null || values.length < 2
+    ? 0
+    : Math.sqrt(computeSum(values.map(value => (value - mean) ** 2)) / (values.length - 1));
+}

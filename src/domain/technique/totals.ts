@@ -1,0 +1,101 @@
+import {MIN_RUNNING_CADENCE_SPM} from '../gait/cadence';
+import type {FootSample, FootStrike, Sample} from '../model/sample';
+
+/** A step-weighted sum. Its mean is `sum` / `stepCount`. */
+export interface WeightedSum {
+  sum: number;
+  stepCount: number;
+}
+
+export interface FootTotals {
+  strikeCounts: Record<FootStrike, number>;
+  contactSumMs: number;
+  pronationSumDeg: number;
+}
+
+/** Sums over the running seconds of one run. Independent of the profile and of any correction. */
+export interface TechniqueTotals {
+  /** The last sample's distance: `stepLengthCm` scales by the run's distance divided by this. */
+  sampledDistanceM: number;
+  cadenceSpm: WeightedSum;
+  stepLengthCm: WeightedSum;
+  /** Covers only the seconds with both insoles, so a drop-out does not read as a limp. */
+  balanceLeftPct: WeightedSum;
+  left: FootTotals;
+  right: FootTotals;
+}
+
+type RunningSample = Sample & {cadenceSpm: number};
+
+export function isRunningSample(sample: Sample): sample is RunningSample {
+  return sample.cadenceSpm !== null && sample.cadenceSpm >= MIN_RUNNING_CADENCE_SPM;
+}
+
+export function createWeightedSum(): WeightedSum {
+  return {sum: 0, stepCount: 0};
+}
+
+/** Mutates `total`. A null `value` adds nothing. */
+export function addWeightedValue(
+  total: WeightedSum,
+  value: number | null,
+  stepCount: number,
+): void {
+  if (value !== null) {
+    total.sum += value * stepCount;
+    total.stepCount += stepCount;
+  }
+}
+
+export function getWeightedMean({sum, stepCount}: WeightedSum): number | null {
+  return stepCount === 0 ? null : sum / stepCount;
+}
+
+export function countFootSteps({strikeCounts}: Pick<FootSample, 'strikeCounts'>): number {
+  return strikeCounts.heel + strikeCounts.mid + strikeCounts.fore;
+}
+
+export function createFootTotals(): FootTotals {
+  return {strikeCounts: {heel: 0, mid: 0, fore: 0}, contactSumMs: 0, pronationSumDeg: 0};
+}
+
+/** Mutates `total`. */
+export function addFootTotals(total: FootTotals, addend: FootTotals): void {
+  total.strikeCounts.heel += addend.strikeCounts.heel;
+  total.strikeCounts.mid += addend.strikeCounts.mid;
+  total.strikeCounts.fore += addend.strikeCounts.fore;
+  total.contactSumMs += addend.contactSumMs;
+  total.pronationSumDeg += addend.pronationSumDeg;
+}
+
+function addFootSample(total: FootTotals, footSample: FootSample | null): void {
+  if (footSample !== null) {
+    const stepCount = countFootSteps(footSample);
+    addFootTotals(total, {
+      strikeCounts: footSample.strikeCounts,
+      contactSumMs: footSample.meanContactMs * stepCount,
+      pronationSumDeg: footSample.meanPronationDeg * stepCount,
+    });
+  }
+}
+
+export function computeTechniqueTotals(samples: readonly Sample[]): TechniqueTotals {
+  const totals: TechniqueTotals = {
+    sampledDistanceM: samples[samples.length - 1]?.distanceM ?? 0,
+    cadenceSpm: createWeightedSum(),
+    stepLengthCm: createWeightedSum(),
+    balanceLeftPct: createWeightedSum(),
+    left: createFootTotals(),
+    right: createFootTotals(),
+  };
+  for (const sample of samples.filter(isRunningSample)) {
+    // Cadence counts the steps of both feet even when only one insole reports.
+    const stepCount = sample.cadenceSpm / 60;
+    addWeightedValue(totals.cadenceSpm, sample.cadenceSpm, stepCount);
+    addWeightedValue(totals.stepLengthCm, sample.stepLengthCm, stepCount);
+    addWeightedValue(totals.balanceLeftPct, sample.balanceLeftPct, stepCount);
+    addFootSample(totals.left, sample.left);
+    addFootSample(totals.right, sample.right);
+  }
+  return totals;
+}

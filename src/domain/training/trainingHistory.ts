@@ -1,0 +1,33 @@
+import {addDays} from '../calendar/localDate';
+import type {Run} from '../model/run';
+import type {TechniqueTotals} from '../technique/totals';
+
+/** The oldest of the 8 load weeks starts up to 56 days back, and its range needs 28 more. */
+export const INSIGHT_WINDOW_DAYS = 84;
+
+export type TrainingRun = Run & {technique: TechniqueTotals};
+
+export interface TrainingHistory {
+  /** Finished runs in any order. Runs outside a figure's window are ignored. */
+  runs: readonly TrainingRun[];
+  /** The local date of the runner's first run ever; null with no runs. */
+  firstRunDate: string | null;
+  today: string;
+  heightCm: number;
+}
+
+/** UTC offsets span 26 hours, so travel moves the date back by at most 2 days. */
+const MAX_TRAVEL_DAYS = 2;
+
+/**
+ * After travel west, a finished run can be dated after `today`. It has happened all the same, so
+ * rolling windows count it as today's. A run dated further ahead came from a wrong clock.
+ */
+export function countRunsAheadAsToday(history: TrainingHistory): TrainingHistory {
+  const {today} = history;
+  const latestDate = addDays(today, MAX_TRAVEL_DAYS);
+  const runs = history.runs.map(run =>
+    run.localDate > today && run.localDate <= latestDate ? {...run, localDate: today} : run,
+  );
+  return {...history, runs};
+}
