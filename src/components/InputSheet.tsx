@@ -1,0 +1,88 @@
+import {type ComponentProps, type ReactElement, useState} from 'react';
+import type {ParseResult} from '../domain/input/parseResult';
+import {Button} from './Button';
+import {Notice} from './Notice';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+import {TextField} from './TextField';
+
+interface InputSheetProps<Value> {
+  title: string;
+  description?: string;
+  field: Omit<ComponentProps<typeof TextField>, 'value' | 'onChangeText' | 'error'>;
+  initialText: string;
+  parse: (text: string) => ParseResult<Value>;
+  /** The sheet closes when this succeeds. On a rejection it stays open, with the text. */
+  onSave: (value: Value) => Promise<unknown> | void;
+  onClose: () => void;
+  saveLabel?: string;
+}
+
+/** Edits one value. Dismissing it with edited text asks first. */
+export function InputSheet<Value>({
+  title,
+  description,
+  field,
+  initialText,
+  parse,
+  onSave,
+  onClose,
+  saveLabel = 'Save',
+}: InputSheetProps<Value>): ReactElement {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState<string | null>(null);
+  const [phase, setPhase] = useState<'editing' | 'saving' | 'saveFailed' | 'confirmingDiscard'>(
+    'editing',
+  );
+
+  async function saveText(): Promise<void> {
+    const result = parse(text);
+    if (!result.isValid) {
+      setError(result.message);
+      return;
+    }
+    setPhase('saving');
+    try {
+      await onSave(result.value);
+      onClose();
+    } catch {
+      setPhase('saveFailed');
+    }
+  }
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setError(null);
+    setPhase('editing');
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={text === initialText ? onClose : () => setPhase('confirmingDiscard')}>
+      {description && <Text color="textSecondary">{description}</Text>}
+      <TextField
+        autoFocus
+        selectTextOnFocus={!field.multiline}
+        onSubmitEditing={field.multiline ? undefined : saveText}
+        {...field}
+        value={text}
+        onChangeText={changeText}
+        error={error}
+      />
+      {phase === 'saveFailed' && (
+        <Notice
+          title="We couldn’t save that"
+          detail="Check that your phone has free storage, then try again."
+        />
+      )}
+      {phase === 'confirmingDiscard' && (
+        <Notice tone="fair" title="Keep your change?" detail="What you typed isn’t saved yet." />
+      )}
+      <Button label={saveLabel} isBusy={phase === 'saving'} onPress={saveText} />
+      {phase === 'confirmingDiscard' && (
+        <Button label="Discard change" variant="dangerLink" onPress={onClose} />
+      )}
+    </Sheet>
+  );
+}
