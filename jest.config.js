@@ -1,17 +1,52 @@
+/** Packages that ship ES modules, Flow or TypeScript, by the start of their name. */
+const TRANSFORMED_PACKAGES = [
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@sayem314',
+  '@sentry',
+  'd3-',
+  'immer',
+  'internmap',
+  'its-fine',
+  'kysely',
+  'nanoid',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+  'victory-native',
+];
+
+const sharedConfig = {
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+};
+
 module.exports = {
+  // The first render of a screen also transforms every library that it imports.
+  testTimeout: 60_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
-      transform: {'\\.(m?js|tsx?)$': 'babel-jest'},
       transformIgnorePatterns: ['node_modules/(?!(kysely|uuid)/)'],
     },
     {
+      ...sharedConfig,
       displayName: 'react-native',
       preset: '@react-native/jest-preset',
+      testEnvironment: '<rootDir>/dev/testing/jest/environment.js',
+      resolver: '<rootDir>/dev/testing/jest/resolver.js',
+      setupFiles: ['<rootDir>/dev/testing/jest/setup.js'],
       testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+      transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     },
   ],
 };
