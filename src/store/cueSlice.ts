@@ -9,7 +9,7 @@ export interface CueState {
 
 const initialState: CueState = {visibleCue: null, isMuted: false};
 
-const cueSlice = createSlice({
+export const cueSlice = createSlice({
   name: 'cue',
   initialState,
   reducers: {
@@ -26,5 +26,3 @@ const cueSlice = createSlice({
 });
 
 export const {cueShown, cueHidden, muteChanged} = cueSlice.actions;
-
-export const cueReducer = cueSlice.reducer;

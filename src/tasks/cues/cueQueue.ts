@@ -52,7 +52,10 @@ export class CueQueue {
       (first, second) =>
         getPriorityIndex(first) - getPriorityIndex(second) || first.timeMs - second.timeMs,
     );
-    this.advanceClock();
+    // Deferred to a microtask, so that cues from separate calls in one event are sorted together.
+    Promise.resolve()
+      .then(() => this.advanceClock())
+      .catch(this.options.onError);
   }
 
   advanceClock(): void {
