@@ -1,0 +1,12 @@
+import type {Clock} from '../services/clock';
+
+export const systemClock: Clock = {
+  getWallTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
+  // Subtraction yields 0 in UTC, where negation would yield -0.
+  getUtcOffsetMinutes: () => 0 - new Date().getTimezoneOffset(),
+  startInterval(listener, intervalMs) {
+    const intervalId = setInterval(listener, intervalMs);
+    return () => clearInterval(intervalId);
+  },
+};
