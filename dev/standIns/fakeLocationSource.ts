@@ -26,19 +26,15 @@ export class FakeLocationSource implements LocationSource {
     }
   }
 
-  /** Fails current and new watches until `failure` is null. A denied watch delivers nothing more. */
+  /** Fails current and new watches until `failure` is null. */
   setFailure(failure: LocationFailure | null): void {
     this.failure = failure;
     [...this.listeners].forEach(listener => this.reportFailure(listener));
   }
 
   private reportFailure(listener: LocationListener): void {
-    if (this.failure === null || !this.listeners.has(listener)) {
-      return;
+    if (this.failure !== null && this.listeners.has(listener)) {
+      listener.onFailure(this.failure);
     }
-    if (this.failure === 'denied') {
-      this.listeners.delete(listener);
-    }
-    listener.onFailure(this.failure);
   }
 }

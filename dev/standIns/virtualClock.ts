@@ -24,7 +24,7 @@ export class VirtualClock implements Clock {
   }
 
   getWallTimeMs(): number {
-    return this.wallOffsetMs + this.elapsedMs;
+    return Math.round(this.wallOffsetMs + this.elapsedMs);
   }
 
   getMonotonicTimeMs(): number {

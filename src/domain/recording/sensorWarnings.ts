@@ -1,0 +1,63 @@
+import {
+  createBatteryLowCue,
+  createBothInsolesLostCue,
+  createInsoleBackCue,
+  createInsoleLostCue,
+  createStrapBackCue,
+  createStrapLostCue,
+  LOW_BATTERY_PCT,
+} from '../coaching/warnings';
+import type {Cue} from '../model/cue';
+import {FEET, INSOLE_BY_FOOT, type DeviceKind, type Foot} from '../model/device';
+import type {RunType} from '../model/run';
+
+export type Connections = Record<DeviceKind, boolean>;
+
+/** Decides the warnings about one run's sensors. Each change is announced once. */
+export class SensorWarnings {
+  private hasLostStrap = false;
+  private hasWarnedOfBattery = false;
+
+  constructor(
+    private readonly runType: RunType,
+    private connections: Connections,
+  ) {}
+
+  updateConnections(connections: Connections): Cue[] {
+    const cues = [...this.listInsoleCues(connections), ...this.listStrapCues(connections.hrStrap)];
+    this.connections = connections;
+    return cues;
+  }
+
+  updateBattery(foot: Foot, batteryPct: number | null): Cue[] {
+    if (this.hasWarnedOfBattery || batteryPct === null || batteryPct > LOW_BATTERY_PCT) {
+      return [];
+    }
+    this.hasWarnedOfBattery = true;
+    return [createBatteryLowCue(INSOLE_BY_FOOT[foot], batteryPct)];
+  }
+
+  private listInsoleCues(connections: Connections): Cue[] {
+    const changedFeet = FEET.filter(
+      foot => connections[INSOLE_BY_FOOT[foot]] !== this.connections[INSOLE_BY_FOOT[foot]],
+    );
+    if (changedFeet.length > 0 && !connections.insoleLeft && !connections.insoleRight) {
+      return [createBothInsolesLostCue(this.runType)];
+    }
+    return changedFeet.map(foot =>
+      connections[INSOLE_BY_FOOT[foot]] ? createInsoleBackCue(foot) : createInsoleLostCue(foot),
+    );
+  }
+
+  private listStrapCues(isConnected: boolean): Cue[] {
+    if (isConnected === this.connections.hrStrap) {
+      return [];
+    }
+    if (!isConnected) {
+      this.hasLostStrap = true;
+      return [createStrapLostCue()];
+    }
+    // A strap that first connects after Start was never lost.
+    return this.hasLostStrap ? [createStrapBackCue()] : [];
+  }
+}
