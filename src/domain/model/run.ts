@@ -26,6 +26,14 @@ export interface Run {
   healthSnapshot: number | null;
 }
 
+/** An ended pause. The time between a process death and the resumption counts as one. */
+export interface RunPause {
+  /** The recording time at which it began, in seconds. */
+  t: number;
+  /** Real seconds. */
+  durationS: number;
+}
+
 export interface Split {
   runId: string;
   /** Starts at 1. */
