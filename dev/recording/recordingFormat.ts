@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 
 const positiveNumber = z.number().positive();
 const device = z.enum(['insoleLeft', 'insoleRight', 'hrStrap']);
@@ -122,10 +122,9 @@ export function parseRecording(text: string): Recording {
     throw new RecordingError(1, 'expected a header, found an empty file');
   }
   const header = parseLine(headerSchema, firstLine.line, firstLine.lineNumber);
-  const events = eventLines.map(({line, lineNumber}) => ({
-    ...parseLine(eventSchema, line, lineNumber),
-    lineNumber,
-  }));
+  const events = eventLines.map(({line, lineNumber}) =>
+    Object.assign(parseLine(eventSchema, line, lineNumber), {lineNumber}),
+  );
   validateOrder(events);
   return {header, events};
 }
@@ -139,5 +138,8 @@ export function encodePayloadHex(payload: Uint8Array): string {
 }
 
 export function decodePayloadHex(payloadHex: string): Uint8Array {
-  return Uint8Array.from(payloadHex.match(/\w\w/g) ?? [], pair => parseInt(pair, 16));
+  const digits = payloadHex.replaceAll(' ', '');
+  return new Uint8Array(digits.length / 2).map((_, index) =>
+    parseInt(digits.slice(2 * index, 2 * index + 2), 16),
+  );
 }

@@ -1,4 +1,3 @@
-import {setImmediate as flushPromises} from 'node:timers/promises';
 import {getLocalDate} from '../../src/domain/calendar/localDate';
 import {
   CUE_CHANNEL_NAMES,
@@ -16,6 +15,8 @@ import type {Recording} from '../recording/recordingFormat';
 import {RecordingPlayer} from '../recording/recordingPlayer';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {VirtualClock} from '../standIns/virtualClock';
+import {flushPromises} from '../testing/flushPromises';
+import {deferStatements} from './deferStatements';
 
 interface ReplayCue extends Cue {
   t: number;
@@ -76,7 +77,8 @@ export class Replay {
   ): Promise<Replay> {
     const standIns = createStandIns(new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0}));
     const identity = {email: 'replay@example.com', authSubject: 'replay'};
-    const account = await openAccount({...standIns, ...storage}, identity);
+    const databaseFiles = deferStatements(storage.databaseFiles);
+    const account = await openAccount({...standIns, ...storage, databaseFiles}, identity);
     await account.updateSettings({cues: ALL_CUES_ON});
     return new Replay(account, standIns);
   }

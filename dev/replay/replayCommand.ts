@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import initSqlJs from 'sql.js';
-import {z} from 'zod';
+import * as z from 'zod';
 import {getErrorMessage, parseRecording, RecordingError} from '../recording/recordingFormat';
 import {createMemoryStorage} from '../standIns/sqliteInMemory';
 import {Replay, type ReplayOutput} from './replay';

@@ -20,7 +20,9 @@ export const liveRunSlice = createSlice({
   name: 'liveRun',
   initialState: null as LiveRun | null,
   reducers: {
-    liveRunChanged: (_state, action: PayloadAction<LiveRun | null>) => action.payload,
+    // Immer skips a frozen value. Its deep freeze would otherwise run every recorded second.
+    liveRunChanged: (_state, action: PayloadAction<LiveRun | null>) =>
+      Object.freeze(action.payload),
   },
 });
 
