@@ -16,6 +16,8 @@ interface ConfirmSheetProps {
   onClose?: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
+  /** `children` says why. */
+  isConfirmDisabled?: boolean;
   error?: Message | null;
   /** Further choices, above the confirm button. */
   children?: ReactNode;
@@ -31,6 +33,7 @@ export function ConfirmSheet({
   onClose = onCancel,
   isDestructive = true,
   isBusy,
+  isConfirmDisabled,
   error,
   children,
 }: ConfirmSheetProps): ReactElement {
@@ -43,6 +46,7 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isBusy={isBusy}
+        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="link" onPress={onCancel} />

@@ -1,7 +1,7 @@
 import {type ComponentProps, type ReactElement, useState} from 'react';
 import type {ParseResult} from '../domain/input/parseResult';
 import {Button} from './Button';
-import {Notice} from './Notice';
+import {Notice, SaveFailureNotice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {TextField} from './TextField';
@@ -70,12 +70,7 @@ export function InputSheet<Value>({
         onChangeText={changeText}
         error={error}
       />
-      {phase === 'saveFailed' && (
-        <Notice
-          title="We couldn’t save that"
-          detail="Check that your phone has free storage, then try again."
-        />
-      )}
+      {phase === 'saveFailed' && <SaveFailureNotice />}
       {phase === 'confirmingDiscard' && (
         <Notice tone="fair" title="Keep your change?" detail="What you typed isn’t saved yet." />
       )}

@@ -46,6 +46,15 @@ export function Notice({
   );
 }
 
+export function SaveFailureNotice(): ReactElement {
+  return (
+    <Notice
+      title="We couldn’t save that"
+      detail="Check that your phone has free storage, then try again."
+    />
+  );
+}
+
 interface InfoCardProps extends Message {
   icon: IconName;
   tone?: Tone;

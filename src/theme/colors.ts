@@ -11,6 +11,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceTinted: '#EAF8FF',
   scrim: '#07122A99',
+  transparent: '#00000000',
   track: '#B8E0E7',
   tabBar: '#A1C6D0',
   tabActive: '#FFFFFF',

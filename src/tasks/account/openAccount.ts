@@ -11,6 +11,7 @@ import {ErrorGuard} from '../errorGuard';
 import {openRunLibrary, type RunLibrary} from '../library/runLibrary';
 import {LocationMonitor} from '../location/locationMonitor';
 import {RunRecorder} from '../recorder/runRecorder';
+import {PhotoCache} from './photoCache';
 import {SettingsStorage} from './settingsStorage';
 
 export type AccountServices = Pick<
@@ -42,6 +43,7 @@ export interface Account {
   location: LocationMonitor;
   recorder: RunRecorder;
   cues: CueDispatcher;
+  photoCache: PhotoCache;
   /** The store changes once the profile is stored. */
   saveProfile(profile: Profile): Promise<void>;
   /** The store changes at once. Rejects when the settings could not be stored. */
@@ -169,6 +171,7 @@ async function loadAccount(
     location,
     recorder,
     cues,
+    photoCache: new PhotoCache(services.keyValueStore, settingsStorage.keyPrefix),
     saveProfile,
     updateSettings,
     close,

@@ -39,7 +39,7 @@ const settingsSchema: z.ZodMiniType<Settings> = z.object({
 
 /** One account's entries in the key-value store. */
 export class SettingsStorage {
-  private readonly keyPrefix: string;
+  readonly keyPrefix: string;
   private readonly settingsKey: string;
 
   constructor(

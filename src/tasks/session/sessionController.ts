@@ -78,6 +78,10 @@ export class SessionController {
     await this.openIdentity(identity).catch(error => this.showStorageFailure(error));
   }
 
+  async hasToken(): Promise<boolean> {
+    return (await this.credentials.readToken()) !== null;
+  }
+
   /** Extends the token's 30 days. Resolves false when there is no token to extend. */
   async renewToken(): Promise<boolean> {
     const previousToken = await this.credentials.readToken();
