@@ -4,12 +4,10 @@ export class Random {
 
   /** Uniform in [0, 1). */
   drawUniform(): number {
-    /* eslint-disable no-bitwise -- the algorithm is defined on 32-bit integers */
     this.state = (this.state + 0x6d2b79f5) | 0;
     let bits = Math.imul(this.state ^ (this.state >>> 15), this.state | 1);
     bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
     return ((bits ^ (bits >>> 14)) >>> 0) / 2 ** 32;
-    /* eslint-enable no-bitwise */
   }
 
   drawBetween(min: number, max: number): number {

@@ -1,0 +1,34 @@
+import {test as baseTest, expect, type ConsoleMessage} from '@playwright/test';
+import {AppDriver} from './appDriver';
+import {getPreviewUrl} from './servers';
+
+/** Chromium logs each failed request. For the API, that is an answer which the app handles. */
+function isApiRequestLog(message: ConsoleMessage): boolean {
+  return (
+    message.text().startsWith('WebSocket connection to') ||
+    (message.text().startsWith('Failed to load resource') &&
+      !message.location().url.startsWith(getPreviewUrl()))
+  );
+}
+
+/** Every test fails on an uncaught exception, or on a console error that it has not allowed. */
+export const test = baseTest.extend<{app: AppDriver}>({
+  app: [
+    async ({page}, provideFixture) => {
+      const errors: string[] = [];
+      page.on('pageerror', error => errors.push(error.stack ?? String(error)));
+      page.on('console', message => {
+        if (message.type() === 'error' && !isApiRequestLog(message)) {
+          errors.push(message.text());
+        }
+      });
+      const app = new AppDriver(page);
+      await provideFixture(app);
+      const unexpectedErrors = errors.filter(error => !app.isErrorAllowed(error));
+      expect(unexpectedErrors, 'console and page errors').toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+export {expect};
