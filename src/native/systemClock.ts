@@ -1,5 +1,8 @@
 import type {Clock} from '../services/clock';
 
+/** React Native provides this global, and its type definitions omit it. */
+declare const performance: {now(): number};
+
 export const systemClock: Clock = {
   getWallTimeMs: () => Date.now(),
   getMonotonicTimeMs: () => performance.now(),
