@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactElement, type ReactNode, useContext} from 'react';
+import {type ComponentRef, type ReactElement, type ReactNode, type Ref, useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/services';
@@ -13,6 +13,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned below the content, clear of the keyboard and the tab bar. */
   footer?: ReactNode;
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
   children: ReactNode;
 }
 
@@ -45,13 +46,14 @@ export function useBottomPadding(): number {
 }
 
 /** A scrolling column of cards on the gradient. */
-export function Screen({title, header, footer, children}: ScreenProps): ReactElement {
+export function Screen({title, header, footer, scrollRef, children}: ScreenProps): ReactElement {
   const bottomPadding = useBottomPadding();
   return (
     <ScreenBackground>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

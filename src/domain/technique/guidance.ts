@@ -60,7 +60,7 @@ function buildCadenceGuidance(averages: TechniqueAverages, rating: Rating): Guid
       ? 'Your steps are quick and light. No change needed.'
       : `You take ${value} steps a minute; ${CADENCE_LIMITS_SPM.good} or more is the goal.`,
     drill: isGood
-      ? 'Keep it with 4 relaxed 20-second strides after an easy run, once a week.'
+      ? 'Run 4 relaxed 20-second strides after an easy run, once a week.'
       : `On easy runs, do 4 × 1 minute to a beat of ${target} steps a minute, without speeding up.`,
     runningTip: `Aim for ${target} steps a minute at your usual pace.`,
   };
@@ -77,7 +77,7 @@ function buildStepLengthGuidance(averages: TechniqueAverages, rating: Rating): G
       ? 'You are not reaching too far for your height and pace. No change needed.'
       : `Your steps are ${excessPct}% longer than is typical for your height and pace.`,
     drill: isGood
-      ? 'Keep it with 2 × 20 high-knee skips in your warm-up.'
+      ? 'Add 2 × 20 high-knee skips to your warm-up.'
       : 'Run 6 × 20 seconds up a gentle hill, then keep that short step on the flat.',
     runningTip: 'Land with your foot under your hips, not out in front.',
   };
@@ -101,7 +101,7 @@ function describeFootStrike(averages: TechniqueAverages, rating: Rating): string
 
 function buildFootStrikeGuidance(averages: TechniqueAverages, rating: Rating): Guidance {
   const drills: Record<Rating, string> = {
-    good: 'Keep your feet springy with 2 × 20 small two-footed hops before a run.',
+    good: 'Do 2 × 20 small two-footed hops before a run.',
     fair: 'Run 4 × 30 seconds as quietly as you can. There is no need to force a forefoot landing.',
     poor: 'Jog on the spot for 20 seconds, then lean forward and run off with the same short, quiet steps. Repeat 4 times before each run.',
   };
@@ -135,7 +135,7 @@ function buildPronationGuidance(averages: TechniqueAverages, rating: Rating): Gu
     observation: describePronation(averages, rating),
     drill:
       rating === 'good'
-        ? `Keep your ankles steady by balancing for 30 seconds ${side}, a few times a week.`
+        ? `Balance for 30 seconds ${side}, a few times a week.`
         : `Do 3 × 12 slow single-leg calf raises ${side}, three times a week, and check your shoes for wear on the inner edge.`,
     runningTip: foot
       ? `Keep your ${foot} knee pointing straight ahead as you land.`
@@ -150,7 +150,7 @@ function buildBalanceGuidance(averages: TechniqueAverages, rating: Rating): Guid
     return {
       goal,
       observation: 'Your feet share the work evenly. No change needed.',
-      drill: 'Keep it with 2 × 10 split squats on each leg, once a week.',
+      drill: 'Do 2 × 10 split squats on each leg, once a week.',
       runningTip: 'Listen for an even rhythm.',
     };
   }

@@ -28,6 +28,11 @@ test('with loadHigh, the guide suggests rest or a short easy run', () => {
   );
 });
 
+test('after a week without running, the guide stops at the usual run', () => {
+  const history = buildHistory([8, 8, 20].map(distanceKm => ({daysAgo: 20, distanceKm})));
+  expect(describeGuide(history).title).toBe('Up to 8.0 km today');
+});
+
 test('a big week during the baseline does not suggest rest', () => {
   expect(describeGuide(buildWeeklyHistory([10, 10, 60])).title).not.toContain('Rest');
 });

@@ -41,10 +41,11 @@ export function computeDistanceGuide(
   const jumpLimitM = MAX_LONGEST_RUN_FACTOR * Math.max(...distancesM);
   const isRestAdvised = load.status === 'loadHigh';
   const remainingM = range === null ? jumpLimitM : range.maxM - acuteDistanceM;
-  // Without `loadHigh`, a full week is no reason to cut a run below the usual distance.
-  const maxDistanceM = isRestAdvised
-    ? EASY_RUN_FACTOR * usualRunM
-    : clampValue(remainingM, usualRunM, jumpLimitM);
+  // A week without running is no time for a long run. A full week without `loadHigh` is no reason
+  // to cut a run below the usual distance.
+  const normalDistanceM =
+    acuteDistanceM === 0 ? usualRunM : clampValue(remainingM, usualRunM, jumpLimitM);
+  const maxDistanceM = isRestAdvised ? EASY_RUN_FACTOR * usualRunM : normalDistanceM;
   return {isRestAdvised, maxDistanceM, jumpLimitM, acuteDistanceM, range};
 }
 

@@ -1,6 +1,9 @@
 import type {HealthScore} from './healthScore';
 import type {TechniqueReport} from './techniqueReport';
 
+/** A ratio of about 0.6. Smaller dips come and go with each rest day. */
+const MIN_LOAD_LOW_FOCUS_POINTS = 12;
+
 export interface Focus {
   topic: 'load' | 'technique';
   /** False when nothing needs work. */
@@ -41,7 +44,7 @@ export function selectFormFocus({metrics}: TechniqueReport): FormFocus | null {
 
 /**
  * `loadHigh` always comes first, because its full penalty alone still leaves the risk level low.
- * `loadLow` is the focus only when it is the largest factor.
+ * `loadLow` is the focus only when it is large, and the largest factor.
  */
 export function selectFocus(health: HealthScore | null, formFocus: FormFocus | null): Focus | null {
   const factors = health?.factors ?? [];
@@ -50,7 +53,7 @@ export function selectFocus(health: HealthScore | null, formFocus: FormFocus | n
     const detail = `The last 7 days were ${loadHigh.measurement}.`;
     return {topic: 'load', needsWork: true, title: 'Focus: ease off for a few days', detail};
   }
-  if (factors[0]?.code === 'loadLow') {
+  if (factors[0]?.code === 'loadLow' && factors[0].severity >= MIN_LOAD_LOW_FOCUS_POINTS) {
     const detail = 'A light week is fine for a taper, illness or rest.';
     return {topic: 'load', needsWork: true, title: 'Focus: build back gently', detail};
   }

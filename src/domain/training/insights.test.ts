@@ -28,6 +28,10 @@ describe('focus', () => {
     );
   });
 
+  test('a small dip in load is not the focus', () => {
+    expect(computeInsights(buildWeeklyHistory([20, 20, 20, 14])).focus?.topic).toBe('technique');
+  });
+
   test('a fair metric is the focus although it costs no points', () => {
     expect(computeInsights(buildHistory([{cadenceSpm: 160}])).focus?.title).toBe(
       'Focus: quicken your steps',
@@ -97,9 +101,9 @@ describe('calendar', () => {
       heightCm: 175,
     });
     expect(weeks.slice(-3)).toMatchObject([
-      {weekStart: '2027-03-15', runCount: 1},
-      {weekStart: '2027-03-22', runCount: 2},
-      {weekStart: '2027-03-29', runCount: 1},
+      {weekStart: '2027-03-15', load: 5},
+      {weekStart: '2027-03-22', load: 10},
+      {weekStart: '2027-03-29', load: 5},
     ]);
   });
 

@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Metric} from '../../components/Metric';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {useUnits} from '../../contexts/account';
+import {formatRelativeDate} from '../../domain/calendar/localDate';
+import type {PaceResult} from '../../domain/coaching/paceResult';
+import {getWeightedMean} from '../../domain/technique/totals';
+import {formatDistance, formatNumber, formatPace} from '../../domain/units/format';
+import {computePaceSPerKm} from '../../domain/units/pace';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
+import {useToday} from '../../hooks/useToday';
+import type {LastRun} from '../../tasks/library/runHistory';
+import {SPACING} from '../../theme';
+
+function PaceResultBadge({paceResult}: {paceResult: PaceResult}): ReactElement {
+  if (paceResult.result === 'met') {
+    return <Badge label="Target met" tone="good" icon="check" />;
+  }
+  return (
+    <Badge
+      label={paceResult.outcome === 'tooFast' ? 'Faster than target' : 'Target missed'}
+      tone="fair"
+    />
+  );
+}
+
+export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void}): ReactElement {
+  const units = useUnits();
+  const today = useToday();
+  const size = useIsNarrowScreen() ? 22 : 26;
+  const pace = formatPace(computePaceSPerKm(run.distanceM, run.movingS), units);
+  const cadence = formatNumber(getWeightedMean(run.technique.cadenceSpm));
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row gap={SPACING.sm}>
+        <View style={styles.column}>
+          <Text variant="label">Last run · {formatRelativeDate(run.localDate, today)}</Text>
+          <Text variant="heading" numberOfLines={1}>
+            {run.title}
+          </Text>
+        </View>
+        {run.paceResult ? (
+          <PaceResultBadge paceResult={run.paceResult} />
+        ) : (
+          <Icon name="chevron-right" size={13} color="textSecondary" />
+        )}
+      </Row>
+      <Row gap={SPACING.xs} align="flex-start">
+        <Metric
+          label="Distance"
+          value={formatDistance(run.distanceM, units)}
+          unit={units}
+          size={size}
+          style={styles.column}
+        />
+        <Metric label="Pace" value={pace} unit={`/${units}`} size={size} style={styles.column} />
+        <Metric label="Cadence" value={cadence} unit="spm" size={size} style={styles.column} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: SPACING.sm + 2}, column: {flex: 1}});

@@ -1,0 +1,105 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Metric} from '../../components/Metric';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {useUnits} from '../../contexts/account';
+import {describeAcuteDistance, formatDistanceRange} from '../../domain/training/distanceGuide';
+import {describeMissingRuns} from '../../domain/training/healthSummary';
+import {
+  MIN_RANGE_RUN_COUNT,
+  type DistanceRange,
+  type TrainingLoad,
+} from '../../domain/training/trainingLoad';
+import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+
+/** The bar's length as a multiple of the larger of the range and the distance. */
+const BAR_SCALE_FACTOR = 1.2;
+
+function RangeBar({distanceM, range}: {distanceM: number; range: DistanceRange}): ReactElement {
+  const styles = useStyles();
+  const fullLengthM = BAR_SCALE_FACTOR * Math.max(distanceM, range.maxM);
+  const getLength = (lengthM: number) => `${(100 * lengthM) / fullLengthM}%` as const;
+  return (
+    <View aria-hidden style={styles.bar}>
+      <View style={styles.track} />
+      <View
+        style={[
+          styles.range,
+          {left: getLength(range.minM), width: getLength(range.maxM - range.minM)},
+        ]}
+      />
+      <View style={[styles.distance, {width: getLength(distanceM)}]} />
+    </View>
+  );
+}
+
+function RunProgress({load}: {load: TrainingLoad}): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Text variant="title">Need more runs</Text>
+      <Row aria-hidden gap={SPACING.xs} style={styles.bar}>
+        {Array.from({length: MIN_RANGE_RUN_COUNT}, (_, index) => (
+          <View key={index} style={[styles.step, index < load.runCount && styles.completedStep]} />
+        ))}
+      </Row>
+      <Text variant="detail">
+        Your range appears with {MIN_RANGE_RUN_COUNT} runs in 4 weeks: {describeMissingRuns(load)}{' '}
+        to go.
+      </Text>
+    </>
+  );
+}
+
+export function RangeCard({load}: {load: TrainingLoad}): ReactElement {
+  const styles = useStyles();
+  const units = useUnits();
+  const {range, acuteDistanceM} = load;
+  return (
+    <Card style={styles.card}>
+      <Text variant="label" role="heading">
+        Recommended for the next 7 days
+      </Text>
+      {range === null ? (
+        <RunProgress load={load} />
+      ) : (
+        <>
+          <Metric
+            value={formatDistanceRange(range, units)}
+            unit={units}
+            size={44}
+            testID="recommended-range"
+          />
+          <RangeBar distanceM={acuteDistanceM} range={range} />
+          <Text variant="detail">{describeAcuteDistance(acuteDistanceM, units)}.</Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) =>
+  StyleSheet.create({
+    card: {gap: 6},
+    bar: {height: 18, justifyContent: 'center'},
+    track: {height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.divider},
+    range: {
+      position: 'absolute',
+      height: 18,
+      borderRadius: 6,
+      borderWidth: 1.5,
+      borderColor: colors.bandGood,
+      backgroundColor: colors.goodBackground,
+    },
+    distance: {
+      position: 'absolute',
+      height: 10,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.primary,
+    },
+    step: {flex: 1, height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.divider},
+    completedStep: {backgroundColor: colors.primary},
+  }),
+);
