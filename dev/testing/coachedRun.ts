@@ -4,18 +4,9 @@ import {
   type RunCoachOptions,
 } from '../../src/domain/coaching/runCoach';
 import type {Cue, CueType} from '../../src/domain/model/cue';
-import type {PaceGoal} from '../../src/domain/model/run';
 import type {FootSample, FootStrike, Sample} from '../../src/domain/model/sample';
 
 const CADENCE_SPM = 170;
-
-export function createPaceGoal(targetPaceS: number): PaceGoal {
-  return {targetPaceS, targetDistanceM: null, targetTimeS: null, tolerancePct: 3};
-}
-
-export function createDistanceGoal(targetDistanceM: number, targetTimeS: number): PaceGoal {
-  return {...createPaceGoal((1000 * targetTimeS) / targetDistanceM), targetDistanceM, targetTimeS};
-}
 
 export function createFootSample(strike: FootStrike, meanPronationDeg = 5): FootSample {
   const strikeCounts = {heel: 0, mid: 0, fore: 0, [strike]: 1};

@@ -1,7 +1,7 @@
 import {type ComponentProps, type ReactElement, useState} from 'react';
 import type {ParseResult} from '../domain/input/parseResult';
 import {Button} from './Button';
-import {Notice, SaveFailureNotice} from './Notice';
+import {type Message, Notice, SaveFailureNotice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {TextField} from './TextField';
@@ -16,6 +16,8 @@ interface InputSheetProps<Value> {
   onSave: (value: Value) => Promise<unknown> | void;
   onClose: () => void;
   saveLabel?: string;
+  /** Shown when `onSave` fails. Defaults to a storage failure. */
+  saveError?: Message;
 }
 
 /** Edits one value. Dismissing it with edited text asks first. */
@@ -28,6 +30,7 @@ export function InputSheet<Value>({
   onSave,
   onClose,
   saveLabel = 'Save',
+  saveError,
 }: InputSheetProps<Value>): ReactElement {
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
@@ -70,7 +73,7 @@ export function InputSheet<Value>({
         onChangeText={changeText}
         error={error}
       />
-      {phase === 'saveFailed' && <SaveFailureNotice />}
+      {phase === 'saveFailed' && (saveError ? <Notice {...saveError} /> : <SaveFailureNotice />)}
       {phase === 'confirmingDiscard' && (
         <Notice tone="fair" title="Keep your change?" detail="What you typed isn’t saved yet." />
       )}

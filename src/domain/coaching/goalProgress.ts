@@ -1,16 +1,11 @@
 import {interpolateProgress, START_PROGRESS, type RunProgress} from '../analysis/progress';
 import type {Cue} from '../model/cue';
-import type {PaceGoal} from '../model/run';
 import {formatDuration} from '../units/format';
+import type {DistanceGoal} from './paceGoal';
 import {formatSpokenDuration} from './speechText';
 
 /** Under this distance, the average pace is too noisy to project from. */
 const MIN_PROJECTION_DISTANCE_M = 100;
-
-export interface DistanceGoal extends PaceGoal {
-  targetDistanceM: number;
-  targetTimeS: number;
-}
 
 export interface GoalProgress {
   /** Seconds ahead of an even pace to the target time. Negative when behind. */
@@ -18,10 +13,6 @@ export interface GoalProgress {
   /** The actual finish time once `isReached`. Null in the first 100 m. */
   projectedFinishS: number | null;
   isReached: boolean;
-}
-
-export function isDistanceGoal(goal: PaceGoal | null): goal is DistanceGoal {
-  return goal !== null && goal.targetDistanceM !== null && goal.targetTimeS !== null;
 }
 
 /** Returns "12 seconds ahead", "1 minute 5 seconds behind" or "Right on time". */

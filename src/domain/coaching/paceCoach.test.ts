@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import {CoachedRun, createPaceGoal} from '../../../dev/testing/coachedRun';
+import {CoachedRun} from '../../../dev/testing/coachedRun';
 import {getPaceAdvice} from './paceCues';
+import {createPaceGoal} from './paceGoal';
 
 const FORM_TARGETS = {cadenceSpm: 170, stepLengthCm: 98};
 

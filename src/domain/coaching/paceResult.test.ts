@@ -1,4 +1,5 @@
-import {CoachedRun, createDistanceGoal, createPaceGoal} from '../../../dev/testing/coachedRun';
+import {CoachedRun} from '../../../dev/testing/coachedRun';
+import {createDistanceGoal, createPaceGoal} from './paceGoal';
 import {computePaceResult} from './paceResult';
 
 describe('a pace goal', () => {

@@ -7,7 +7,7 @@ import {
 import type {PaceGoal} from '../model/run';
 import type {Sample} from '../model/sample';
 import {computePaceSPerKm} from '../units/pace';
-import {isDistanceGoal, type DistanceGoal} from './goalProgress';
+import {isDistanceGoal, type DistanceGoal} from './paceGoal';
 import {classifyPace, PaceStatusTracker, type PaceStatus} from './paceStatus';
 
 /** A run may end this far short of its target distance, and still be judged on time. */

@@ -1,6 +1,7 @@
-import {CoachedRun, createDistanceGoal, createPaceGoal} from '../../../dev/testing/coachedRun';
+import {CoachedRun} from '../../../dev/testing/coachedRun';
 import {computeSplits} from '../analysis/splits';
 import {formatDuration} from '../units/format';
+import {createDistanceGoal, createPaceGoal} from './paceGoal';
 
 describe('split cues', () => {
   test('each boundary is announced once, and the remainder is not', () => {
@@ -27,7 +28,7 @@ describe('split cues', () => {
 
   test('the split pace excludes standing', () => {
     const run = new CoachedRun().runFor(100, 250).standFor(60).runFor(150, 250);
-    expect(run.cues[0].detail).toBe('4:10 /km · 5:10 in total');
+    expect(run.cues[0]).toMatchObject({title: 'Kilometre 1 · 4:10 /km', detail: '5:10 in total'});
   });
 
   test('a recovered run announces only its next split, measured from the stored boundary', () => {

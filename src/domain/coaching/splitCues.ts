@@ -2,13 +2,13 @@ import {START_PROGRESS, type RunProgress} from '../analysis/progress';
 import {computeSplitPaceS, findSplitBoundaries} from '../analysis/splits';
 import type {Cue} from '../model/cue';
 import type {Units} from '../model/profile';
-import {convertPaceFromUnits} from '../units/conversion';
+import {convertPaceFromUnits, METRES_PER_UNIT} from '../units/conversion';
 import {formatDuration, formatPaceWithUnit} from '../units/format';
 import {isDisplayablePace} from '../units/pace';
 import {formatSpokenTimeGap, type GoalProgress} from './goalProgress';
 import {formatSpokenPace} from './speechText';
 
-const SPLIT_NAMES: Record<Units, string> = {km: 'Kilometre', mi: 'Mile'};
+export const SPLIT_NAMES: Record<Units, string> = {km: 'Kilometre', mi: 'Mile'};
 
 export interface CompletedSplit {
   /** Starts at 1. */
@@ -16,6 +16,17 @@ export interface CompletedSplit {
   units: Units;
   paceSPerKm: number;
   endS: number;
+}
+
+/** Returns the split in progress at `distanceM`. `fraction` is its completed part, from 0 to 1. */
+export function getSplitProgress(
+  distanceM: number,
+  units: Units,
+): {index: number; fraction: number; remainingM: number} {
+  const unitM = METRES_PER_UNIT[units];
+  const index = Math.floor(distanceM / unitM) + 1;
+  const remainingM = index * unitM - distanceM;
+  return {index, fraction: 1 - remainingM / unitM, remainingM};
 }
 
 /** Detects the boundaries of one unit as a run's points arrive. */
@@ -45,19 +56,15 @@ export class SplitTracker {
 
 export function createSplitCue(split: CompletedSplit, progress: GoalProgress | null): Cue {
   const {index, units, paceSPerKm, endS} = split;
-  const title = `${SPLIT_NAMES[units]} ${index}`;
-  const sentences = [title];
-  if (isDisplayablePace(paceSPerKm)) {
-    sentences.push(formatSpokenPace(paceSPerKm, units));
-  }
-  if (progress !== null && !progress.isReached) {
-    sentences.push(formatSpokenTimeGap(progress.aheadS));
-  }
+  const name = `${SPLIT_NAMES[units]} ${index}`;
+  const spokenPace = isDisplayablePace(paceSPerKm) ? [formatSpokenPace(paceSPerKm, units)] : [];
+  const timeGap =
+    progress === null || progress.isReached ? [] : [formatSpokenTimeGap(progress.aheadS)];
   return {
     type: 'split',
     code: 'split',
-    title,
-    detail: `${formatPaceWithUnit(paceSPerKm, units)} · ${formatDuration(endS)} in total`,
-    speechText: `${sentences.join('. ')}.`,
+    title: `${name} · ${formatPaceWithUnit(paceSPerKm, units)}`,
+    detail: timeGap[0] ?? `${formatDuration(endS)} in total`,
+    speechText: `${[name, ...spokenPace, ...timeGap].join('. ')}.`,
   };
 }

@@ -5,7 +5,7 @@ import type {RunType} from '../model/run';
 /** A battery at or under this level gets one warning per run. */
 export const LOW_BATTERY_PCT = 10;
 
-const INSOLE_NAMES: Record<Foot, string> = {left: 'Left insole', right: 'Right insole'};
+export const INSOLE_NAMES: Record<Foot, string> = {left: 'Left insole', right: 'Right insole'};
 
 const DEVICE_NAMES: Record<DeviceKind, string> = {
   insoleLeft: INSOLE_NAMES.left,

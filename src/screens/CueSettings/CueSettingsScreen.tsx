@@ -1,0 +1,84 @@
+import {useMutation} from '@tanstack/react-query';
+import {type ReactElement, useEffect} from 'react';
+import {Button} from '../../components/Button';
+import {ListCard} from '../../components/ListCard';
+import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SectionLabel} from '../../components/SectionLabel';
+import {SwitchRow} from '../../components/SwitchRow';
+import {Text} from '../../components/Text';
+import {useAccount} from '../../contexts/account';
+import type {CueSettings} from '../../domain/model/cue';
+import type {RootScreenProps} from '../../navigation/routes';
+import {useAccountSelector} from '../../store/hooks';
+import {ChannelList} from './ChannelList';
+import {TYPE_OPTIONS} from './cueOptions';
+import {RepeatIntervalRow} from './RepeatIntervalRow';
+
+export function CueSettingsScreen({navigation}: RootScreenProps<'CueSettings'>): ReactElement {
+  const account = useAccount();
+  const settings = useAccountSelector(state => state.settings.cues);
+  const visibleCue = useAccountSelector(state => state.cue.visibleCue);
+  const {mutate: saveSettings, isError} = useMutation({
+    mutationFn: (patch: Partial<CueSettings>) =>
+      account.updateSettings({cues: {...settings, ...patch}}),
+  });
+  const hasChannel = Object.values(settings.channels).includes(true);
+  useEffect(() => () => account.cues.cancelAll(), [account]);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Cues" onBack={navigation.goBack} />}
+      footer={
+        <>
+          {isError && (
+            <Notice
+              title="We couldn’t save that"
+              detail="It applies until you close Instep. Free up some storage, then try again."
+            />
+          )}
+          {visibleCue && (
+            <Notice
+              tone="good"
+              icon="bullhorn"
+              title={visibleCue.title}
+              detail={visibleCue.detail}
+            />
+          )}
+          <Button
+            icon="play"
+            label={hasChannel ? 'Play a test cue' : 'Turn on a channel to test'}
+            isDisabled={!hasChannel}
+            onPress={() => account.cues.playTestCue()}
+          />
+        </>
+      }>
+      <SectionLabel title="Where cues go" />
+      <ChannelList
+        channels={settings.channels}
+        onChange={(name, isOn) => saveSettings({channels: {...settings.channels, [name]: isOn}})}
+      />
+      <SectionLabel title="What you’re told" />
+      <ListCard>
+        {TYPE_OPTIONS.map(({type, title, icon}) => (
+          <SwitchRow
+            key={type}
+            icon={icon}
+            title={title}
+            isOn={settings.types[type]}
+            onChange={isOn => saveSettings({types: {...settings.types, [type]: isOn}})}
+          />
+        ))}
+        <RepeatIntervalRow
+          intervalS={settings.minIntervalS}
+          onChange={minIntervalS => saveSettings({minIntervalS})}
+        />
+      </ListCard>
+      <Text variant="detail">
+        The repeat time applies to pace and technique cues. You’re always warned when an insole
+        drops out or its battery is low.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Metric} from '../../components/Metric';
+import {ProgressRing} from '../../components/ProgressRing';
+import {Numeral, Text} from '../../components/Text';
+import {useUnits} from '../../contexts/account';
+import type {GoalProgress} from '../../domain/coaching/goalProgress';
+import {isDistanceGoal} from '../../domain/coaching/paceGoal';
+import {getSplitProgress} from '../../domain/coaching/splitCues';
+import {formatDuration, formatPace, MISSING_VALUE} from '../../domain/units/format';
+import type {LiveRun} from '../../store/liveRunSlice';
+import {MuteButton, TreadmillButton} from './DialButtons';
+
+const MIN_DIAMETER = 124;
+/** Leaves the corners free for buttons and figures. */
+const MAX_DIAMETER_TO_WIDTH = 0.62;
+
+function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): ReactElement {
+  const {aheadS, projectedFinishS, isReached} = progress;
+  return (
+    <>
+      <Metric
+        label={Math.round(aheadS) < 0 ? 'Behind' : 'Ahead'}
+        value={formatDuration(Math.abs(aheadS))}
+        size={size}
+        style={styles.bottomLeft}
+        testID="live-time-gap"
+      />
+      <Metric
+        label={isReached ? 'Result' : 'Projected'}
+        value={projectedFinishS === null ? MISSING_VALUE : formatDuration(projectedFinishS)}
+        size={size}
+        align="flex-end"
+        style={styles.bottomRight}
+        testID="live-projected-finish"
+      />
+    </>
+  );
+}
+
+/** The current pace, in a ring of progress to the next split or the target distance. Fills the free height. */
+export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): ReactElement {
+  const units = useUnits();
+  const [diameter, setDiameter] = useState(MIN_DIAMETER);
+  const {goal, sample, coachStatus} = run;
+  const distanceM = sample?.distanceM ?? 0;
+  const isPaused = run.state === 'paused';
+  const isEstimate = run.type === 'indoor' && !run.isCalibrated;
+  const pace = formatPace(isPaused ? null : (sample?.paceSPerKm ?? null), units);
+  const estimateLabel = isCompact ? 'Estimate' : 'Pace estimate';
+  const labelProps = {maxFontSizeMultiplier: isCompact ? 1 : 1.3};
+  return (
+    <View
+      style={styles.dial}
+      onLayout={({nativeEvent: {layout}}) =>
+        setDiameter(Math.floor(Math.min(layout.height, MAX_DIAMETER_TO_WIDTH * layout.width)))
+      }>
+      <View style={styles.ring}>
+        <ProgressRing
+          size={diameter}
+          strokeWidth={Math.round(diameter / 18)}
+          color={isPaused ? 'inactive' : 'primary'}
+          progress={
+            isDistanceGoal(goal)
+              ? distanceM / goal.targetDistanceM
+              : getSplitProgress(distanceM, units).fraction
+          }>
+          <View accessible style={styles.pace}>
+            <Text variant="label" {...labelProps}>
+              {isEstimate ? estimateLabel : 'Pace'}
+            </Text>
+            <Numeral
+              size={Math.round(diameter * (pace.length > 4 ? 0.31 : 0.38))}
+              testID="live-pace">
+              {pace}
+            </Numeral>
+            <Text
+              variant={isCompact ? 'detail' : 'body'}
+              color="textSecondary"
+              {...labelProps}>{`/${units}`}</Text>
+          </View>
+        </ProgressRing>
+      </View>
+      {run.type === 'indoor' && (
+        <View style={styles.topLeft}>
+          <TreadmillButton isEstimate={isEstimate} />
+        </View>
+      )}
+      <View style={styles.topRight}>
+        <MuteButton />
+      </View>
+      {coachStatus.progress && (
+        <GoalFigures progress={coachStatus.progress} size={isCompact ? 20 : 26} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: {flexGrow: 1, minHeight: MIN_DIAMETER},
+  // Positioned absolutely, so that the ring's size cannot feed back into the measured height.
+  ring: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center'},
+  pace: {alignItems: 'center'},
+  topLeft: {position: 'absolute', top: 0, left: 0},
+  topRight: {position: 'absolute', top: 0, right: 0},
+  bottomLeft: {position: 'absolute', bottom: 0, left: 0},
+  bottomRight: {position: 'absolute', bottom: 0, right: 0},
+});

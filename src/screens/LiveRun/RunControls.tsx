@@ -1,0 +1,118 @@
+import {useMutation} from '@tanstack/react-query';
+import {memo, type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Row} from '../../components/Row';
+import {useBottomPadding} from '../../components/Screen';
+import {useAccount} from '../../contexts/account';
+import {isShortRun} from '../../domain/recording/shortRun';
+import {SPACING} from '../../theme';
+import {FinishButton} from './FinishButton';
+import {RoundButton} from './RoundButton';
+
+interface RunControlsProps {
+  isPaused: boolean;
+  isCompact: boolean;
+  /** `runId` is null for a discarded run. */
+  onEnded: (runId: string | null) => void;
+}
+
+function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElement {
+  const {recorder, store} = useAccount();
+  const bottomPadding = useBottomPadding();
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const finishing = useMutation({mutationFn: () => recorder.finish(), onSuccess: onEnded});
+  const discarding = useMutation({
+    mutationFn: () => recorder.discard(),
+    onSuccess: () => {
+      setIsAskingToDiscard(false);
+      onEnded(null);
+    },
+  });
+  const mainSize = isCompact ? 64 : 80;
+  const sideSize = isCompact ? 48 : 60;
+
+  function requestFinish(): void {
+    recorder.pause();
+    if (isShortRun(store.getState().liveRun?.sample ?? null)) {
+      discarding.reset();
+      setIsAskingToDiscard(true);
+    } else {
+      finishing.mutate();
+    }
+  }
+
+  function keepRun(): void {
+    setIsAskingToDiscard(false);
+    finishing.mutate();
+  }
+
+  return (
+    <Row gap={0} style={[styles.controls, {paddingBottom: bottomPadding - SPACING.xs}]}>
+      <View style={styles.control}>
+        <RoundButton
+          icon="flag"
+          label="Lap"
+          variant="surface"
+          size={sideSize}
+          slotHeight={mainSize}
+          isDisabled={isPaused}
+          onPress={() => recorder.markLap()}
+        />
+      </View>
+      <View style={styles.control}>
+        <RoundButton
+          icon={isPaused ? 'play' : 'pause'}
+          label={isPaused ? 'Resume' : 'Pause'}
+          variant={isPaused ? 'accent' : 'primary'}
+          size={mainSize}
+          onPress={() => (isPaused ? recorder.resume() : recorder.pause())}
+        />
+      </View>
+      <View style={styles.control}>
+        <FinishButton
+          size={sideSize}
+          ringSize={mainSize}
+          isBusy={finishing.isPending}
+          onFinish={requestFinish}
+        />
+      </View>
+      {isAskingToDiscard && (
+        <ConfirmSheet
+          title="Discard?"
+          message="This run is very short. Discarding deletes its time, distance and steps for good."
+          confirmLabel="Discard run"
+          cancelLabel="Keep run"
+          isBusy={discarding.isPending}
+          error={
+            discarding.isError
+              ? {title: 'We couldn’t discard it', detail: 'Please try again.'}
+              : null
+          }
+          onConfirm={() => discarding.mutate()}
+          onCancel={keepRun}
+          onClose={() => setIsAskingToDiscard(false)}
+        />
+      )}
+      {finishing.isError && (
+        <ConfirmSheet
+          title="We couldn’t save your run"
+          message="It’s paused, and nothing is lost. Keep Instep open, free up some storage on your phone, then try again."
+          confirmLabel="Try again"
+          cancelLabel="Back to the run"
+          isDestructive={false}
+          onConfirm={() => finishing.mutate()}
+          onCancel={finishing.reset}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Memoized, so that each second's sample does not reconfigure the gesture during a hold. */
+export const RunControls = memo(Controls);
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},
+  control: {flex: 1},
+});

@@ -1,0 +1,103 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BadgeButton} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {Insole} from '../../components/Insole';
+import {InfoCard} from '../../components/Notice';
+import {Row} from '../../components/Row';
+import {Text} from '../../components/Text';
+import {useAccount} from '../../contexts/account';
+import {useServices} from '../../contexts/services';
+import {INSOLE_NAMES} from '../../domain/coaching/warnings';
+import {FEET, type Foot, INSOLE_BY_FOOT} from '../../domain/model/device';
+import type {DeviceStatus} from '../../store/devicesSlice';
+import {useAccountSelector} from '../../store/hooks';
+import {SPACING} from '../../theme';
+
+/** Returns "your right insole" or "both insoles". */
+export function formatInsoleNames(feet: readonly Foot[]): string {
+  return feet.length === 1 ? `your ${feet[0]} insole` : 'both insoles';
+}
+
+function describeConnectedInsole(foot: Foot, {device}: DeviceStatus): string {
+  const batteryPct = device?.batteryPct ?? null;
+  return `Your ${foot} is connected${batteryPct === null ? '' : ` at ${batteryPct}%`}.`;
+}
+
+interface InsoleCardProps {
+  reason: 'unpaired' | 'disconnected';
+  feet: readonly Foot[];
+  onPair: () => void;
+}
+
+/** Names the insoles that stop the run from starting. */
+export function InsoleCard({reason, feet, onPair}: InsoleCardProps): ReactElement {
+  const {devices} = useAccount();
+  const byKind = useAccountSelector(state => state.devices.byKind);
+  const connectedFoot = FEET.find(foot => byKind[INSOLE_BY_FOOT[foot]].link === 'connected');
+  const isConnecting = feet.some(foot => byKind[INSOLE_BY_FOOT[foot]].link === 'connecting');
+  const isUnpaired = reason === 'unpaired';
+  const subject = feet.length === 1 ? INSOLE_NAMES[feet[0]] : 'Both insoles';
+  const sentences = [
+    connectedFoot && describeConnectedInsole(connectedFoot, byKind[INSOLE_BY_FOOT[connectedFoot]]),
+    isUnpaired ? 'You need both to start.' : 'Keep your trackers charged and close to your phone.',
+  ];
+  return (
+    <Card>
+      <Row gap={SPACING.lg}>
+        <Row gap={SPACING.sm}>
+          {FEET.map(foot => (
+            <Insole key={foot} foot={foot} height={104} isActive={foot === connectedFoot} />
+          ))}
+        </Row>
+        <View style={styles.text}>
+          <Text variant="heading">{`${subject} ${isUnpaired ? 'missing' : 'not connected'}`}</Text>
+          <Text variant="detail">{sentences.filter(Boolean).join(' ')}</Text>
+          {isUnpaired ? (
+            <BadgeButton
+              icon="link"
+              label={feet.length === 1 ? `Pair ${feet[0]} insole` : 'Pair insoles'}
+              onPress={onPair}
+            />
+          ) : (
+            <BadgeButton
+              icon="rotate-right"
+              label={isConnecting ? 'Connecting…' : 'Try again now'}
+              isDisabled={isConnecting}
+              onPress={() => devices.reconnectNow()}
+            />
+          )}
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+export function BluetoothCard(): ReactElement {
+  const {permissions} = useServices();
+  const isUnauthorized = useAccountSelector(
+    state => state.devices.bluetoothState === 'unauthorized',
+  );
+  return isUnauthorized ? (
+    <InfoCard
+      icon="link-slash"
+      tone="fair"
+      title="Instep can’t use Bluetooth"
+      detail="Allow it, so that your insoles can connect.">
+      <BadgeButton
+        icon="gear"
+        label="Open settings"
+        onPress={() => permissions.openSystemSettings()}
+      />
+    </InfoCard>
+  ) : (
+    <InfoCard
+      icon="link-slash"
+      tone="fair"
+      title="Bluetooth is off"
+      detail="Turn it on, and your insoles will connect by themselves."
+    />
+  );
+}
+
+const styles = StyleSheet.create({text: {flex: 1, gap: 2}});

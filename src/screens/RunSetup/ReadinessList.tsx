@@ -1,0 +1,119 @@
+import type {ReactElement} from 'react';
+import {Badge} from '../../components/Badge';
+import {ListCard} from '../../components/ListCard';
+import {ListRow} from '../../components/ListRow';
+import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
+import type {RunType} from '../../domain/model/run';
+import {MISSING_VALUE} from '../../domain/units/format';
+import {useAccountSelector} from '../../store/hooks';
+import {formatEnabledChannels} from '../CueSettings/cueOptions';
+
+function formatBattery(batteryPct: number | null): string {
+  return batteryPct === null ? MISSING_VALUE : `${batteryPct}%`;
+}
+
+function InsoleRow(): ReactElement {
+  const leftPct = useAccountSelector(
+    state => state.devices.byKind.insoleLeft.device?.batteryPct ?? null,
+  );
+  const rightPct = useAccountSelector(
+    state => state.devices.byKind.insoleRight.device?.batteryPct ?? null,
+  );
+  const isLow = [leftPct, rightPct].some(pct => pct !== null && pct <= LOW_BATTERY_PCT);
+  return (
+    <ListRow
+      icon="shoe-prints"
+      title="Insoles"
+      detail={isLow ? 'Battery low' : undefined}
+      trailing={
+        <Badge
+          tone={isLow ? 'fair' : 'good'}
+          icon={isLow ? 'battery-quarter' : 'check'}
+          label={`L ${formatBattery(leftPct)} · R ${formatBattery(rightPct)}`}
+        />
+      }
+    />
+  );
+}
+
+function GpsRow(): ReactElement {
+  const {status, accuracyM, failure} = useAccountSelector(state => state.location);
+  const row = {icon: 'location-dot', title: 'GPS'} as const;
+  if (status === 'ready') {
+    return (
+      <ListRow
+        {...row}
+        trailing={<Badge tone="good" icon="check" label={`Ready · ${accuracyM} m`} />}
+      />
+    );
+  }
+  if (failure !== null) {
+    return (
+      <ListRow
+        {...row}
+        detail="Check that location is on"
+        trailing={<Badge tone="fair" icon="triangle-exclamation" label="No signal" />}
+      />
+    );
+  }
+  return accuracyM === null ? (
+    <ListRow {...row} trailing={<Badge icon="satellite-dish" label="Searching…" />} />
+  ) : (
+    <ListRow
+      {...row}
+      detail="Move into the open"
+      trailing={<Badge tone="fair" icon="satellite-dish" label={`Weak · ${accuracyM} m`} />}
+    />
+  );
+}
+
+function HeartRateRow({onPair}: {onPair: () => void}): ReactElement {
+  const {device, link} = useAccountSelector(state => state.devices.byKind.hrStrap);
+  const bpm = useAccountSelector(state => state.devices.heartRateBpm);
+  const row = {icon: 'heart-pulse', title: 'Heart rate'} as const;
+  if (device === null) {
+    return <ListRow {...row} value="Pair a strap" onPress={onPair} />;
+  }
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        bpm === null ? (
+          <Badge label={link === 'connected' ? 'No reading yet' : 'Not connected'} />
+        ) : (
+          <Badge tone="good" icon="check" label={`${bpm} bpm`} />
+        )
+      }
+    />
+  );
+}
+
+interface ReadinessListProps {
+  runType: RunType;
+  areInsolesConnected: boolean;
+  onPair: () => void;
+  onOpenCues: () => void;
+}
+
+export function ReadinessList({
+  runType,
+  areInsolesConnected,
+  onPair,
+  onOpenCues,
+}: ReadinessListProps): ReactElement {
+  const channels = useAccountSelector(state => state.settings.cues.channels);
+  const hasStrap = useAccountSelector(state => state.devices.byKind.hrStrap.device !== null);
+  return (
+    <ListCard>
+      {areInsolesConnected && <InsoleRow />}
+      {runType === 'outdoor' && <GpsRow />}
+      {(hasStrap || runType === 'indoor') && <HeartRateRow onPair={onPair} />}
+      <ListRow
+        icon="volume-high"
+        title="Cues"
+        value={formatEnabledChannels(channels)}
+        onPress={onOpenCues}
+      />
+    </ListCard>
+  );
+}
