@@ -5,6 +5,7 @@ from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
     BeforeValidator,
+    EmailStr,
     NonNegativeInt,
     PositiveFloat,
     PositiveInt,
@@ -59,7 +60,7 @@ class Settings(DatabaseSettings):
     cors_origins: CommaSeparatedList = []
     trusted_proxies: CommaSeparatedList = []
 
-    mail_sender: str
+    mail_sender: EmailStr
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -11,9 +11,10 @@ from typing import Any, cast
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
-from fastapi import FastAPI, HTTPException
+from fastapi import FastAPI, Response
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.trustedhost import TrustedHostMiddleware
+from fastapi.responses import JSONResponse
 
 from instep_dev.environment import (
     LOOPBACK_HOST,
@@ -88,11 +89,12 @@ def create_mailbox_app(mailbox: Mailbox) -> FastAPI:
     app.add_middleware(TrustedHostMiddleware, allowed_hosts=LOOPBACK_NAMES)
 
     @app.get("/latest-code")
-    async def get_latest_code(email: str = "") -> dict[str, str | None]:
+    async def get_latest_code(email: str = "") -> Response:
         message = mailbox.find_latest_code_message(email.strip().lower() or None)
         if message is None:
-            raise HTTPException(404, "no code has been received")
-        return {"email": message.email, "code": message.code}
+            # The preview polls this route, and a browser logs every 404 as an error.
+            return Response(status_code=204)
+        return JSONResponse({"email": message.email, "code": message.code})
 
     return app
 

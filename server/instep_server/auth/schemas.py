@@ -10,6 +10,9 @@ CODE_LENGTH = 6
 
 
 def normalize_email(email: str) -> str:
+    # Mail software decodes "=?" as the start of an RFC 2047 word, which changes the address.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
     return validate_email(email.strip().lower(), check_deliverability=False).normalized
 
 

@@ -100,8 +100,9 @@ class TokenService:
             expires_at=principal.expires_at,
         )
 
-    def _get_signing_key(self) -> bytes:
-        return compute_digest(self.settings, "token-signing-key")
+    def _get_signing_key(self) -> jwt.Key:
+        secret = compute_digest(self.settings, "token-signing-key")
+        return jwt.Key.from_secret(secret, JWT_ALGORITHM)
 
 
 TokenServiceDep = Annotated[TokenService, Depends()]

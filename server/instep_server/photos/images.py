@@ -1,17 +1,17 @@
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from instep_server.photos.errors import PhotoTooLargeError, UnsupportedPhotoError
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 64_000_000
-OUTPUT_SIZE_PX = (512, 512)
+MAX_OUTPUT_SIDE_PX = 512
 JPEG_QUALITY = 88
 
 
 def normalize_photo(content: bytes) -> bytes:
-    """Return `content` as an upright JPEG that fits OUTPUT_SIZE_PX and has no metadata."""
+    """Return `content` as an upright JPEG within MAX_OUTPUT_SIDE_PX, without metadata."""
     if len(content) > MAX_FILE_BYTES:
         raise PhotoTooLargeError(
             f"file must be at most {MAX_FILE_BYTES} bytes, received {len(content)}"
@@ -20,27 +20,40 @@ def normalize_photo(content: bytes) -> bytes:
         image = decode_image(content)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"file must have at most {MAX_PIXEL_COUNT} pixels") from error
-    # Pillow reports a corrupt file with any of these, depending on the damaged segment.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow has no common exception type for corrupt input.
+    except Exception as error:
         raise UnsupportedPhotoError("file must be a complete JPEG or PNG image") from error
-    image.thumbnail(OUTPUT_SIZE_PX, Image.Resampling.LANCZOS)
-    # A new image inherits no metadata, and gives transparent pixels a background.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
     output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 
 def decode_image(content: bytes) -> Image.Image:
-    """Return the upright RGBA pixels of `content`. Its size is checked before decoding."""
-    with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as image:
-        if image.width * image.height > MAX_PIXEL_COUNT:
+    """Return the resized, upright RGB pixels of `content`."""
+    with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as source:
+        # Only the header has been read so far.
+        if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
+        output_size = compute_output_size(source.width, source.height)
         # Decodes a JPEG at a reduced scale.
-        image.draft(None, OUTPUT_SIZE_PX)
-        upright_image = ImageOps.exif_transpose(image)
-    if upright_image.mode == "I;16":
+        source.draft(None, output_size)
+        pixels = convert_to_rgba(source).resize(output_size, Image.Resampling.LANCZOS)
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+    # A new image inherits no metadata, and gives transparent pixels a background.
+    image = Image.new("RGB", output_size, "white")
+    image.paste(pixels, mask=pixels)
+    # Transposing `source` would re-encode all its EXIF tags, and fail on a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
+
+
+def compute_output_size(width_px: int, height_px: int) -> tuple[int, int]:
+    scale = min(1, MAX_OUTPUT_SIDE_PX / max(width_px, height_px))
+    return max(1, round(width_px * scale)), max(1, round(height_px * scale))
+
+
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
         # `convert` clips 16-bit greyscale to 255 instead of scaling it.
-        upright_image = upright_image.point(lambda value: value / 257)
-    return upright_image.convert("RGBA")
+        image = image.point(lambda value: value / 257)
+    return image.convert("RGBA")

@@ -1,0 +1,51 @@
+from datetime import timedelta
+
+from sqlalchemy import DateTime, NullPool, create_engine, func, select, text, update
+
+from instep_server.database import Base
+from instep_server.settings import DatabaseSettings
+
+
+class Database:
+    """Direct access to the test database."""
+
+    def __init__(self, database_url):
+        url = DatabaseSettings(database_url=database_url).sqlalchemy_url
+        self.engine = create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+
+    def fetch_value(self, statement):
+        with self.engine.connect() as connection:
+            return connection.scalar(statement)
+
+    def count_rows(self, model):
+        return self.fetch_value(select(func.count()).select_from(model))
+
+    def count_broker_messages(self, substring):
+        if self.fetch_value(select(func.to_regclass("kombu_message"))) is None:
+            return 0
+        statement = text("SELECT count(*) FROM kombu_message WHERE strpos(payload, :substring) > 0")
+        return self.fetch_value(statement.bindparams(substring=substring))
+
+    def dump_rows(self):
+        with self.engine.connect() as connection:
+            return [
+                row
+                for table in Base.metadata.sorted_tables
+                for row in connection.execute(select(table))
+            ]
+
+    def clear_tables(self):
+        with self.engine.connect() as connection:
+            for table in Base.metadata.sorted_tables:
+                connection.execute(table.delete())
+
+    def advance_time(self, **duration):
+        """Age every stored timestamp by `timedelta(**duration)`."""
+        with self.engine.connect() as connection:
+            for table in Base.metadata.sorted_tables:
+                values = {
+                    column: column - timedelta(**duration)
+                    for column in table.columns
+                    if isinstance(column.type, DateTime)
+                }
+                connection.execute(update(table).values(values))
