@@ -70,3 +70,8 @@ export function formatRelativeDate(localDate: string, today: string): string {
   const isSameYear = localDate.slice(0, 4) === today.slice(0, 4);
   return formatLocalDate(localDate, isSameYear ? 'd MMM' : 'd MMM yyyy');
 }
+
+/** Returns "07:12". */
+export function formatLocalTime(epochMs: number, utcOffsetMinutes: number): string {
+  return new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(11, 16);
+}

@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Row} from '../../components/Row';
+import {Numeral, Text} from '../../components/Text';
+import type {HeartRateSummary} from '../../domain/analysis/heartRateSummary';
+import {HEART_RATE_ZONE_NAMES} from '../../domain/coaching/heartRateZones';
+import {formatDuration, formatNumber} from '../../domain/units/format';
+import {HEART_RATE_ZONE_COLORS, RADIUS, SPACING, useTheme} from '../../theme';
+import {SummaryCard} from './SummaryCard';
+
+export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): ReactElement {
+  const {colors} = useTheme();
+  const longestS = Math.max(1, ...heartRate.zones.map(({durationS}) => durationS));
+  return (
+    <SummaryCard
+      title="Time in zones"
+      trailing={<Text variant="detail">Max {formatNumber(heartRate.maxBpm)} bpm</Text>}>
+      {heartRate.zones.map(({zone, durationS}) => (
+        <Row
+          accessible
+          key={zone}
+          role="group"
+          aria-label={`Zone ${zone}, ${HEART_RATE_ZONE_NAMES[zone]}: ${formatDuration(durationS)}`}
+          gap={SPACING.sm}>
+          <Numeral size={18}>{zone}</Numeral>
+          <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.name}>
+            {HEART_RATE_ZONE_NAMES[zone]}
+          </Text>
+          <View style={[styles.track, {backgroundColor: colors.surfaceTinted}]}>
+            <View
+              style={[
+                styles.bar,
+                {
+                  width: `${(100 * durationS) / longestS}%`,
+                  backgroundColor: colors[HEART_RATE_ZONE_COLORS[zone - 1]],
+                },
+              ]}
+            />
+          </View>
+          <Numeral size={18} align="right" style={styles.duration}>
+            {formatDuration(durationS)}
+          </Numeral>
+        </Row>
+      ))}
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {width: 72},
+  track: {flex: 1, borderRadius: RADIUS.pill},
+  bar: {height: 10, borderRadius: RADIUS.pill},
+  duration: {minWidth: 58},
+});
