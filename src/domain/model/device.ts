@@ -21,3 +21,9 @@ export interface Device {
   batteryPct: number | null;
   lastSeen: string;
 }
+
+export const DEVICE_NAMES: Record<DeviceKind, string> = {
+  insoleLeft: 'Left insole',
+  insoleRight: 'Right insole',
+  hrStrap: 'Heart-rate strap',
+};

@@ -36,11 +36,12 @@ export class ClockJumpGuard {
     return this.elapsedMs;
   }
 
-  addClockReading(reading: ClockReading): void {
+  /** With `isSleepExpected`, as in a pause, a forward jump counts as sleep without confirmation. */
+  addClockReading(reading: ClockReading, {isSleepExpected}: {isSleepExpected: boolean}): void {
     const wallDeltaMs = reading.wallMs - this.previousReading.wallMs;
     const monotonicDeltaMs = reading.monotonicMs - this.previousReading.monotonicMs;
     const excessMs = wallDeltaMs - monotonicDeltaMs;
-    const isForwardJump = excessMs > MAX_SLEEP_BETWEEN_EVENTS_MS;
+    const isForwardJump = !isSleepExpected && excessMs > MAX_SLEEP_BETWEEN_EVENTS_MS;
     const isJump = isForwardJump || excessMs < -READING_SKEW_MS;
     this.previousReading = reading;
     this.elapsedMs += Math.max(0, isJump ? monotonicDeltaMs : wallDeltaMs);

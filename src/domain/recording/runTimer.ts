@@ -1,18 +1,19 @@
+import {computeSum} from '../arithmetic';
 import type {RunPause} from '../model/run';
 
 /** Splits elapsed time into recording time and pauses. It starts paused. */
 export class RunTimer {
   private recordedMs: number;
-  private pauses: RunPause[];
+  private pauses: readonly RunPause[];
   private pauseMs: number;
   private elapsedMs = 0;
   private isRunning = false;
 
-  /** `pauseMs` is the length so far of the pause in progress. */
-  constructor(initial: {recordedMs: number; pauses: RunPause[]; pauseMs: number}) {
+  /** `sinceStartMs` is the real time since the run began. What `recordedMs` and `pauses` leave of it is a pause. */
+  constructor(initial: {recordedMs: number; pauses: readonly RunPause[]; sinceStartMs: number}) {
     this.recordedMs = initial.recordedMs;
     this.pauses = initial.pauses;
-    this.pauseMs = initial.pauseMs;
+    this.pauseMs = Math.max(0, initial.sinceStartMs - this.getSpanMs());
   }
 
   isRecording(): boolean {
@@ -23,8 +24,13 @@ export class RunTimer {
     return this.recordedMs;
   }
 
+  /** From the start to the last recorded instant, with the pauses in between. */
+  getSpanMs(): number {
+    return this.recordedMs + 1000 * computeSum(this.pauses.map(pause => pause.durationS));
+  }
+
   /** Ended pauses only. */
-  getPauses(): RunPause[] {
+  getPauses(): readonly RunPause[] {
     return this.pauses;
   }
 

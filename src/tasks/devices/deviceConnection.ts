@@ -1,5 +1,10 @@
 import type {Clock} from '../../services/clock';
-import type {DeviceAddress, DeviceDetails, SensorSource} from '../../services/sensorSource';
+import type {
+  DeviceAddress,
+  DeviceDetails,
+  LinkListener,
+  SensorSource,
+} from '../../services/sensorSource';
 import type {LinkState} from '../../store/devicesSlice';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -10,15 +15,17 @@ interface DeviceConnectionOptions {
   sensorSource: SensorSource;
   onNotification(payload: Uint8Array): void;
   onConnect(details: DeviceDetails): void;
-  /** Fires for every change of `getLinkState()` other than to `connected`. */
-  onLinkChange(): void;
+  /** Fires when an established link ends, for any reason. */
+  onDisconnect(): void;
+  /** Fires when the link state changes, and when an attempt fails; not for `disconnect`. */
+  onLinkEvent(): void;
 }
 
 /** The link to one device. It makes one attempt at a time, and uses no timer. */
 export class DeviceConnection {
   private linkState: LinkState = 'disconnected';
-  /** Identifies the attempt in progress, or the link that it made. Events of any other are stale. */
-  private activeAttempt: object | null = null;
+  /** The listener of the attempt in progress, or of the link that it made. Any other is stale. */
+  private activeListener: LinkListener | null = null;
   private lastAttemptMs = -Infinity;
 
   constructor(private readonly options: DeviceConnectionOptions) {}
@@ -27,65 +34,62 @@ export class DeviceConnection {
     return this.linkState;
   }
 
-  /** Rejects when the attempt fails or is closed. */
+  /** Rejects when the attempt fails or is ended by `disconnect`. */
   async connect({isReconnection}: {isReconnection: boolean}): Promise<void> {
-    const {address, clock, sensorSource, onNotification, onConnect} = this.options;
-    const attempt = {};
-    const isActive = (): boolean => this.activeAttempt === attempt;
-    const endAttempt = (): void => {
-      if (isActive()) {
-        this.activeAttempt = null;
-        this.setLinkState('disconnected');
-      }
-    };
-    this.activeAttempt = attempt;
-    this.lastAttemptMs = clock.getMonotonicTimeMs();
-    const listener = {
-      onNotification: (payload: Uint8Array): void => {
-        if (isActive()) {
+    const {address, clock, sensorSource, onNotification, onConnect, onLinkEvent} = this.options;
+    const listener: LinkListener = {
+      onNotification: payload => {
+        if (this.activeListener === listener) {
           onNotification(payload);
         }
       },
-      onDisconnect: endAttempt,
+      onDisconnect: () => {
+        if (this.activeListener === listener) {
+          this.endLink();
+          onLinkEvent();
+        }
+      },
     };
+    this.activeListener = listener;
+    this.lastAttemptMs = clock.getMonotonicTimeMs();
     let details: DeviceDetails;
     try {
       details = await sensorSource.connect(address, listener, {isReconnection});
     } catch (error) {
-      endAttempt();
+      listener.onDisconnect();
       throw error;
     }
-    if (!isActive()) {
+    if (this.activeListener !== listener) {
       throw new Error(`the link to device kind ${address.kind} ended while connecting`);
     }
     this.linkState = 'connected';
     onConnect(details);
+    onLinkEvent();
   }
 
   /** Starts an attempt if there is no link and the previous attempt began at least 5 s ago. */
   advanceClock(): void {
-    if (this.activeAttempt !== null) {
-      return;
-    }
-    if (this.options.clock.getMonotonicTimeMs() - this.lastAttemptMs >= RETRY_INTERVAL_MS) {
+    if (
+      this.activeListener === null &&
+      this.options.clock.getMonotonicTimeMs() - this.lastAttemptMs >= RETRY_INTERVAL_MS
+    ) {
       this.startRetry();
     }
   }
 
   /** Starts an attempt at once, and shows it as `connecting`. */
   reconnectNow(): void {
-    if (this.activeAttempt === null) {
+    if (this.activeListener === null) {
+      this.linkState = 'connecting';
       this.startRetry();
-      this.setLinkState(this.activeAttempt === null ? 'disconnected' : 'connecting');
+      this.options.onLinkEvent();
     }
   }
 
-  /** Ends the link or the attempt, without calling `onLinkChange`. */
+  /** Ends the link or the attempt. */
   async disconnect(): Promise<void> {
-    const wasActive = this.activeAttempt !== null;
-    this.activeAttempt = null;
-    this.linkState = 'disconnected';
-    if (wasActive) {
+    if (this.activeListener !== null) {
+      this.endLink();
       await this.options.sensorSource.disconnect(this.options.address.bleId);
     }
   }
@@ -95,10 +99,12 @@ export class DeviceConnection {
     this.connect({isReconnection: true}).catch(() => {});
   }
 
-  private setLinkState(linkState: LinkState): void {
-    if (this.linkState !== linkState) {
-      this.linkState = linkState;
-      this.options.onLinkChange();
+  private endLink(): void {
+    const wasConnected = this.linkState === 'connected';
+    this.activeListener = null;
+    this.linkState = 'disconnected';
+    if (wasConnected) {
+      this.options.onDisconnect();
     }
   }
 }

@@ -1,4 +1,3 @@
-import {computeSum} from '../../domain/arithmetic';
 import {createLocationRevokedCue, createStorageFailureCue} from '../../domain/coaching/warnings';
 import type {Cue} from '../../domain/model/cue';
 import {FEET, INSOLE_BY_FOOT} from '../../domain/model/device';
@@ -29,7 +28,7 @@ export interface ActiveRunOptions {
   plan: RunPlan;
   sampler: RunSampler;
   /** The ended pauses of a recovered run. Null for a new run. */
-  recoveredPauses: RunPause[] | null;
+  recoveredPauses: readonly RunPause[] | null;
   clock: Clock;
   errorGuard: ErrorGuard;
   library: RunLibrary;
@@ -59,13 +58,11 @@ export class ActiveRun {
     this.isRecovered = recoveredPauses !== null;
     this.jumpGuard = new ClockJumpGuard(this.readClock());
     this.warnings = new SensorWarnings(plan.type, this.connections);
-    const pauses = recoveredPauses ?? [];
-    const recordedMs = 1000 * sampler.getSampleCount();
-    const lastStoredMs =
-      Date.parse(startedAt) + recordedMs + 1000 * computeSum(pauses.map(pause => pause.durationS));
-    // The time for which the process was dead counts as a pause.
-    const pauseMs = this.isRecovered ? Math.max(0, clock.getWallTimeMs() - lastStoredMs) : 0;
-    this.timer = new RunTimer({recordedMs, pauses, pauseMs});
+    this.timer = new RunTimer({
+      recordedMs: 1000 * sampler.getSampleCount(),
+      pauses: recoveredPauses ?? [],
+      sinceStartMs: this.isRecovered ? clock.getWallTimeMs() - Date.parse(startedAt) : 0,
+    });
     this.writer = new SampleWriter({
       clock,
       writeSamples: samples => this.writeSamples(samples),
@@ -81,7 +78,9 @@ export class ActiveRun {
   handleEvent(action?: () => void): void {
     const {errorGuard, onCues} = this.options;
     errorGuard.runAction('sampler', () => {
-      this.jumpGuard.addClockReading(this.readClock());
+      this.jumpGuard.addClockReading(this.readClock(), {
+        isSleepExpected: !this.timer.isRecording(),
+      });
       this.closeCompleteSeconds();
     });
     if (action) {
@@ -165,10 +164,7 @@ export class ActiveRun {
 
   /** The end of the last recorded second, so a long final pause or a clock change cannot move it. */
   getEndedAt(): string {
-    const pausedS = computeSum(this.timer.getPauses().map(pause => pause.durationS));
-    return new Date(
-      Date.parse(this.options.startedAt) + this.timer.getRecordedMs() + 1000 * pausedS,
-    ).toISOString();
+    return new Date(Date.parse(this.options.startedAt) + this.timer.getSpanMs()).toISOString();
   }
 
   private readClock(): ClockReading {

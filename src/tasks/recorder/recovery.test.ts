@@ -1,0 +1,130 @@
+import {Random} from '../../../dev/simulator/random';
+import {TestPhone} from '../../../dev/testing/testPhone';
+import {createPaceGoal} from '../../domain/coaching/paceGoal';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.createPaired();
+  phone.startRunner();
+});
+
+test('after the process dies, the same run is offered paused, with its goal and laps', async () => {
+  const plan = {
+    type: 'outdoor',
+    goal: createPaceGoal(300),
+    formTargets: {cadenceSpm: 170, stepLengthCm: 118},
+  } as const;
+  await phone.startRun(plan);
+  await phone.advanceSeconds(20.5);
+  phone.account.recorder.markLap();
+  await phone.advanceSeconds(20);
+  const {id, laps, sample} = phone.getLiveRun()!;
+  await phone.relaunch(120);
+  expect(phone.getLiveRun()).toMatchObject({
+    ...plan,
+    id,
+    laps,
+    state: 'paused',
+    isRecovered: true,
+    sample: {t: 40, distanceM: sample!.distanceM},
+  });
+});
+
+test('a recovered run uses neither GPS nor the background session until it is resumed', async () => {
+  await phone.startRun({type: 'outdoor'});
+  await phone.relaunch();
+  const {backgroundSession, locationSource} = phone.standIns;
+  expect([locationSource.isWatched(), backgroundSession.status]).toEqual([false, null]);
+  phone.account.recorder.resume();
+  expect([locationSource.isWatched(), backgroundSession.status?.isPaused]).toEqual([true, false]);
+});
+
+test('a resumed run continues its time and distance, and counts the downtime as a pause', async () => {
+  await phone.startRun({type: 'outdoor'});
+  await phone.advanceSeconds(60.5);
+  await phone.relaunch(119.5);
+  phone.startRunner();
+  phone.account.recorder.resume();
+  await phone.advanceSeconds(60);
+  const {run} = await phone.finishRun();
+  expect(run).toMatchObject({durationS: 120, endedAt: '2027-01-24T07:04:00.000Z'});
+  expect(Math.abs(run.distanceM - 400)).toBeLessThan(25);
+});
+
+test('a split from before the process died is not announced again', async () => {
+  await phone.startRun({type: 'outdoor'});
+  await phone.advanceSeconds(340);
+  expect(phone.listSpokenCodes()).toContain('split');
+  await phone.relaunch();
+  phone.startRunner();
+  phone.account.recorder.resume();
+  await phone.advanceSeconds(20);
+  expect(phone.listSpokenCodes()).toEqual([]);
+});
+
+test('a run that is finished days after the process died ends at its last sample', async () => {
+  await phone.startRun();
+  await phone.advanceSeconds(30.5);
+  await phone.relaunch(3 * 86_400);
+  expect((await phone.finishRun()).run.endedAt).toBe('2027-01-24T07:00:30.000Z');
+});
+
+test('closing the account keeps an unfinished run', async () => {
+  await phone.startRun();
+  await phone.advanceSeconds(30);
+  await phone.account.close();
+  expect(phone.standIns.backgroundSession.status).toBeNull();
+  await phone.openAccount();
+  expect(phone.getLiveRun()).toMatchObject({isRecovered: true, sample: {t: 30}});
+});
+
+/** Kills the process just before SQL statement number `statementCount`. Resolves the recorded time at that point. */
+async function recordUntilKilled(statementCount: number, durationS: number) {
+  const {clock} = phone.standIns;
+  const startMs = clock.getElapsedMs();
+  let remainingCount = statementCount;
+  let killedAtS: number | null = null;
+  phone.beforeStatement = () => {
+    if (--remainingCount === 0) {
+      killedAtS = (clock.getElapsedMs() - startMs) / 1000;
+      phone.storage.terminateConnections();
+    }
+  };
+  await phone.advanceSeconds(durationS);
+  const isKilledBeforeFinish = killedAtS !== null;
+  await phone.account.recorder.finish().catch(() => {});
+  const phase = killedAtS === null ? 'afterFinish' : isKilledBeforeFinish ? 'recording' : 'finish';
+  return {phase, recordedS: killedAtS ?? durationS};
+}
+
+test('killed at 200 random points, every relaunch holds the run once and loses at most 2 s', async () => {
+  const random = new Random(6);
+  const phases = new Set<string>();
+  for (let index = 0; index < 200; index++) {
+    await phone.startRun({type: index % 2 === 0 ? 'indoor' : 'outdoor'});
+    const runId = phone.getLiveRun()!.id;
+    const {phase, recordedS} = await recordUntilKilled(
+      Math.ceil(random.drawBetween(0, 60)),
+      random.drawBetween(0, 8),
+    );
+    phases.add(phase);
+    await phone.relaunch(120);
+
+    const liveRunIds = phone.getLiveRun() ? [phone.getLiveRun()!.id] : [];
+    expect([...liveRunIds, ...(await phone.listFinishedRunIds())]).toEqual([runId]);
+    if (liveRunIds.length > 0) {
+      await phone.account.recorder.finish();
+    }
+    const samples = await phone.account.library.listSamples(runId);
+    expect(await phone.listFinishedRunIds()).toEqual([runId]);
+    expect(samples.map(sample => sample.t)).toEqual(
+      samples.map((_, sampleIndex) => sampleIndex + 1),
+    );
+    expect(recordedS - samples.length).toBeLessThanOrEqual(2);
+
+    await phone.account.library.deleteRun(runId);
+    phone.startRunner();
+  }
+  expect([...phases].sort()).toEqual(['afterFinish', 'finish', 'recording']);
+});
