@@ -2,9 +2,13 @@ import type {Cue} from '../model/cue';
 import type {Units} from '../model/profile';
 import type {FormTargets, PaceGoal} from '../model/run';
 import type {Sample} from '../model/sample';
+import {isRunningSample} from '../technique/totals';
 import {isDisplayablePace} from '../units/pace';
 import {createPaceCue, getPaceAdvice, PaceCueSchedule} from './paceCues';
-import {classifyPace, PaceStatusTracker, type PaceStatus} from './paceStatus';
+import {classifyPace, isBraking, PaceStatusTracker, type PaceStatus} from './paceStatus';
+
+/** Walking this much slower than the target is deliberate, and gets one cue. */
+const WALK_BREAK_PACE_RATIO = 1.25;
 
 /** `settling`: the 30 s window is filling. `measuring`: GPS has not yet established the scale. */
 export type LivePaceStatus = PaceStatus | 'settling' | 'measuring' | 'standing';
@@ -51,15 +55,19 @@ export class PaceCoach {
     if (this.feedback.status !== status) {
       this.feedback = {status, advice: getPaceAdvice(status, sample, this.formTargets).text};
     }
-    const {targetPaceS, tolerancePct} = this.goal;
-    const isCorrecting = classifyPace(sample.paceSPerKm, targetPaceS, tolerancePct) !== status;
-    if (!this.schedule.isDue(status, sample.t, context.minIntervalS, isCorrecting)) {
+    const isRepeat = this.schedule.isRepeat(status);
+    if (
+      !this.schedule.isDue(status, sample.t, context.minIntervalS) ||
+      !this.isStatusCurrent(status, sample.paceSPerKm, rollingPaceSPerKm) ||
+      (isRepeat && this.isWalkBreak(sample, rollingPaceSPerKm))
+    ) {
       return null;
     }
     this.schedule.recordAnnouncement(status, sample.t);
     const advice = getPaceAdvice(status, sample, this.formTargets);
     this.feedback = {status, advice: advice.text};
-    return createPaceCue(status, rollingPaceSPerKm, advice, context.units);
+    const {units} = context;
+    return createPaceCue(status, {paceSPerKm: rollingPaceSPerKm, advice, units, isRepeat});
   }
 
   restartAfterPause(): void {
@@ -69,5 +77,25 @@ export class PaceCoach {
 
   getFeedback(): PaceFeedback {
     return this.feedback;
+  }
+
+  /** The status lags by design. A cue waits while the runner is braking, or has already corrected. */
+  private isStatusCurrent(
+    status: PaceStatus,
+    currentPaceSPerKm: number,
+    rollingPaceSPerKm: number,
+  ): boolean {
+    const {targetPaceS, tolerancePct} = this.goal;
+    return (
+      !isBraking(currentPaceSPerKm, rollingPaceSPerKm) &&
+      classifyPace(currentPaceSPerKm, targetPaceS, tolerancePct) === status &&
+      classifyPace(rollingPaceSPerKm, targetPaceS, tolerancePct) === status
+    );
+  }
+
+  private isWalkBreak(sample: Sample, rollingPaceSPerKm: number): boolean {
+    return (
+      !isRunningSample(sample) && rollingPaceSPerKm > WALK_BREAK_PACE_RATIO * this.goal.targetPaceS
+    );
   }
 }

@@ -2,7 +2,6 @@ import type {Cue} from '../model/cue';
 import type {Units} from '../model/profile';
 import type {FormTargets} from '../model/run';
 import type {Sample} from '../model/sample';
-import {formatPaceWithUnit} from '../units/format';
 import type {PaceStatus} from './paceStatus';
 import {formatSpokenPace} from './speechText';
 
@@ -13,7 +12,7 @@ export const PACE_STATUS_TITLES: Record<PaceStatus, string> = {
 };
 
 /** Multiples of `minIntervalS` before each repeat of one cue. The last applies from then on. */
-const REPEAT_INTERVAL_FACTORS = [1, 1, 2, 4, 8];
+const REPEAT_INTERVAL_FACTORS = [1, 2, 4, 8];
 
 /** The back-off never lengthens an interval beyond this. */
 const MAX_BACKOFF_INTERVAL_S = 300;
@@ -52,22 +51,22 @@ export function getPaceAdvice(
   return createAdvice(`${verb} your steps to ${targetCm}`, 'cm', 'centimetres');
 }
 
+/** A repeat leaves out the pace, which halves its length. */
 export function createPaceCue(
   status: PaceStatus,
-  paceSPerKm: number,
-  advice: PaceAdvice,
-  units: Units,
+  details: {paceSPerKm: number; advice: PaceAdvice; units: Units; isRepeat: boolean},
 ): Cue {
+  const {paceSPerKm, advice, units, isRepeat} = details;
   const title = PACE_STATUS_TITLES[status];
-  const isOnTarget = status === 'onTarget';
+  const opening = isRepeat
+    ? `Still ${title.toLowerCase()}`
+    : `${title}. ${formatSpokenPace(paceSPerKm, units)}`;
   return {
     type: 'pace',
     code: status,
     title,
-    detail: isOnTarget ? `${advice.text} at ${formatPaceWithUnit(paceSPerKm, units)}` : advice.text,
-    speechText: isOnTarget
-      ? `${title}.`
-      : `${title}. ${formatSpokenPace(paceSPerKm, units)}. ${advice.speechText}.`,
+    detail: advice.text,
+    speechText: status === 'onTarget' ? `${title}.` : `${opening}. ${advice.speechText}.`,
   };
 }
 
@@ -78,26 +77,25 @@ export class PaceCueSchedule {
   private announcedAtS = -Infinity;
   private repeatCount = 0;
 
-  /** `isCorrecting` is true when the current pace already differs from `status`. */
-  isDue(status: PaceStatus, t: number, minIntervalS: number, isCorrecting: boolean): boolean {
+  isRepeat(status: PaceStatus): boolean {
+    return status === this.announcedStatus;
+  }
+
+  isDue(status: PaceStatus, t: number, minIntervalS: number): boolean {
     const elapsedS = t - this.announcedAtS;
     if (elapsedS < minIntervalS) {
       return false;
     }
-    if (status !== this.announcedStatus) {
+    if (!this.isRepeat(status)) {
       return true;
     }
     const factorIndex = Math.min(this.repeatCount, REPEAT_INTERVAL_FACTORS.length - 1);
     const backoffS = minIntervalS * REPEAT_INTERVAL_FACTORS[factorIndex];
-    return (
-      status !== 'onTarget' &&
-      !isCorrecting &&
-      elapsedS >= Math.min(backoffS, MAX_BACKOFF_INTERVAL_S)
-    );
+    return status !== 'onTarget' && elapsedS >= Math.min(backoffS, MAX_BACKOFF_INTERVAL_S);
   }
 
   recordAnnouncement(status: PaceStatus, t: number): void {
-    this.repeatCount = status === this.announcedStatus ? this.repeatCount + 1 : 0;
+    this.repeatCount = this.isRepeat(status) ? this.repeatCount + 1 : 0;
     this.announcedStatus = status;
     this.announcedAtS = t;
   }

@@ -25,7 +25,7 @@ describe('a pace goal', () => {
   });
 
   test('onTargetPct is the share of rated seconds', () => {
-    const {samples} = new CoachedRun().runFor(60, 360).standFor(5).runFor(60, 400);
+    const {samples} = new CoachedRun().runFor(60, 360).standFor(5).runFor(65, 400);
     expect(computePaceResult(goal, samples).onTargetPct).toBe(50);
   });
 

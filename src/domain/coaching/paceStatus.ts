@@ -12,8 +12,14 @@ const MIN_WINDOW_S = PACE_WINDOW_S - 1;
 /** Returning to `onTarget` needs a pace within this fraction of the tolerance. */
 const RETURN_TOLERANCE_FRACTION = 2 / 3;
 
-/** A change of status must last this long, so that braking for a stop is not `tooSlow`. */
-const CONFIRMATION_S = 5;
+/** A current pace this many times the rolling pace may be braking for a stop, so it changes no status. */
+const BRAKING_PACE_RATIO = 1.08;
+
+/** A change of status must last this long, which gives the current pace time to show braking. */
+const CONFIRMATION_S = 4;
+
+/** The seconds of acceleration after a stop, which the window leaves out. */
+const ACCELERATION_S = 5;
 
 type WindowEntry = Pick<Sample, 'distanceM' | 'movingS'>;
 
@@ -25,12 +31,17 @@ export function classifyPace(value: number, target: number, tolerancePct: number
   return value > target ? 'tooSlow' : 'tooFast';
 }
 
+export function isBraking(currentPaceSPerKm: number, rollingPaceSPerKm: number): boolean {
+  return currentPaceSPerKm > BRAKING_PACE_RATIO * rollingPaceSPerKm;
+}
+
 /** Compares the pace of the last 30 s of moving time with a goal, with hysteresis. */
 export class PaceStatusTracker {
   private window: WindowEntry[];
   private status: PaceStatus | null = null;
   private rollingPaceSPerKm: number | null = null;
   private unconfirmedS = 0;
+  private remainingAccelerationS = 0;
 
   constructor(
     private readonly goal: PaceGoal,
@@ -45,11 +56,16 @@ export class PaceStatusTracker {
     if (this.window.length > PACE_WINDOW_S + 1) {
       this.window.shift();
     }
-    if (isDisplayablePace(sample.paceSPerKm)) {
-      this.updateStatus(sample);
-    } else if (!isMoving || this.status !== null) {
-      // The seconds around a stop are braking and accelerating, and say nothing about the pace.
+    if (!isDisplayablePace(sample.paceSPerKm)) {
+      if (!isMoving || this.status !== null) {
+        this.restartWindow();
+        this.remainingAccelerationS = sample.distanceM > 0 ? ACCELERATION_S : 0;
+      }
+    } else if (this.remainingAccelerationS > 0) {
       this.restartWindow();
+      this.remainingAccelerationS -= 1;
+    } else {
+      this.updateStatus(sample, sample.paceSPerKm);
     }
   }
 
@@ -69,7 +85,7 @@ export class PaceStatusTracker {
     return this.rollingPaceSPerKm;
   }
 
-  private updateStatus(sample: Sample): void {
+  private updateStatus(sample: Sample, currentPaceSPerKm: number): void {
     const [start] = this.window;
     const movingS = sample.movingS - start.movingS;
     const paceSPerKm = computePaceSPerKm(sample.distanceM - start.distanceM, movingS);
@@ -78,7 +94,10 @@ export class PaceStatusTracker {
     }
     this.rollingPaceSPerKm = paceSPerKm;
     const nextStatus = this.classifyWithHysteresis(paceSPerKm);
-    this.unconfirmedS = nextStatus === this.status ? 0 : this.unconfirmedS + 1;
+    this.unconfirmedS =
+      nextStatus === this.status || isBraking(currentPaceSPerKm, paceSPerKm)
+        ? 0
+        : this.unconfirmedS + 1;
     if (this.status === null || this.unconfirmedS >= CONFIRMATION_S) {
       this.status = nextStatus;
       this.unconfirmedS = 0;

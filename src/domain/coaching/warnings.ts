@@ -1,17 +1,9 @@
 import type {Cue} from '../model/cue';
-import type {DeviceKind, Foot} from '../model/device';
+import {DEVICE_NAMES, INSOLE_BY_FOOT, type DeviceKind, type Foot} from '../model/device';
 import type {RunType} from '../model/run';
 
 /** A battery at or under this level gets one warning per run. */
 export const LOW_BATTERY_PCT = 10;
-
-export const INSOLE_NAMES: Record<Foot, string> = {left: 'Left insole', right: 'Right insole'};
-
-const DEVICE_NAMES: Record<DeviceKind, string> = {
-  insoleLeft: INSOLE_NAMES.left,
-  insoleRight: INSOLE_NAMES.right,
-  hrStrap: 'Heart-rate strap',
-};
 
 function createWarning(code: string, title: string, detail: string, spokenDetail = ''): Cue {
   return {type: 'warning', code, title, detail, speechText: `${title}. ${spokenDetail}`.trim()};
@@ -20,7 +12,7 @@ function createWarning(code: string, title: string, detail: string, spokenDetail
 export function createInsoleLostCue(foot: Foot): Cue {
   return createWarning(
     'insoleDisconnected',
-    `${INSOLE_NAMES[foot]} disconnected`,
+    `${DEVICE_NAMES[INSOLE_BY_FOOT[foot]]} disconnected`,
     'Still recording. Reconnecting…',
     'Still recording.',
   );
@@ -35,7 +27,7 @@ export function createBothInsolesLostCue(runType: RunType): Cue {
 export function createInsoleBackCue(foot: Foot): Cue {
   return createWarning(
     'insoleReconnected',
-    `${INSOLE_NAMES[foot]} reconnected`,
+    `${DEVICE_NAMES[INSOLE_BY_FOOT[foot]]} reconnected`,
     'Its steps count again.',
   );
 }

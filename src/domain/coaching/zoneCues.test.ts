@@ -38,3 +38,7 @@ test('missing readings do not announce the same zone again', () => {
 test('a heart rate under 50% of maxHr is not announced', () => {
   expect(listZoneCues([60, 80])).toEqual([]);
 });
+
+test('a return to zone 1 from under 50% is not announced again', () => {
+  expect(listZoneCues([20, 100], [20, 85], [20, 100])).toEqual(['10 zone1']);
+});

@@ -17,11 +17,11 @@ export class ZoneCueTracker {
     const zone = getHeartRateZone(bpm, maxHr);
     this.heldS = zone === this.candidateZone ? this.heldS + 1 : 1;
     this.candidateZone = zone;
-    if (this.heldS < ZONE_HOLD_S || zone === this.confirmedZone) {
+    if (this.heldS < ZONE_HOLD_S || zone === null || zone === this.confirmedZone) {
       return null;
     }
     this.confirmedZone = zone;
-    return zone === null ? null : createZoneCue(zone, bpm);
+    return createZoneCue(zone, bpm);
   }
 
   restartHold(): void {

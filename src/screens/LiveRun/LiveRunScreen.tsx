@@ -44,8 +44,20 @@ export function LiveRunScreen({navigation}: RootScreenProps<'LiveRun'>): ReactEl
     [navigation, store],
   );
   const leaveScreen = useCallback(
-    (runId: string | null) =>
-      runId === null ? navigation.goBack() : navigation.replace('RunSummary', {runId}),
+    (runId: string | null) => {
+      if (runId === null) {
+        navigation.goBack();
+        return;
+      }
+      // Back from the summary leads to History.
+      navigation.reset({
+        index: 1,
+        routes: [
+          {name: 'Tabs', params: {screen: 'History'}},
+          {name: 'RunSummary', params: {runId}},
+        ],
+      });
+    },
     [navigation],
   );
 

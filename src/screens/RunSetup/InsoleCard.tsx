@@ -8,8 +8,7 @@ import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useAccount} from '../../contexts/account';
 import {useServices} from '../../contexts/services';
-import {INSOLE_NAMES} from '../../domain/coaching/warnings';
-import {FEET, type Foot, INSOLE_BY_FOOT} from '../../domain/model/device';
+import {DEVICE_NAMES, FEET, type Foot, INSOLE_BY_FOOT} from '../../domain/model/device';
 import type {DeviceStatus} from '../../store/devicesSlice';
 import {useAccountSelector} from '../../store/hooks';
 import {SPACING} from '../../theme';
@@ -37,7 +36,7 @@ export function InsoleCard({reason, feet, onPair}: InsoleCardProps): ReactElemen
   const connectedFoot = FEET.find(foot => byKind[INSOLE_BY_FOOT[foot]].link === 'connected');
   const isConnecting = feet.some(foot => byKind[INSOLE_BY_FOOT[foot]].link === 'connecting');
   const isUnpaired = reason === 'unpaired';
-  const subject = feet.length === 1 ? INSOLE_NAMES[feet[0]] : 'Both insoles';
+  const subject = feet.length === 1 ? DEVICE_NAMES[INSOLE_BY_FOOT[feet[0]]] : 'Both insoles';
   const sentences = [
     connectedFoot && describeConnectedInsole(connectedFoot, byKind[INSOLE_BY_FOOT[connectedFoot]]),
     isUnpaired ? 'You need both to start.' : 'Keep your trackers charged and close to your phone.',

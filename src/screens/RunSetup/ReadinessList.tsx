@@ -1,16 +1,12 @@
 import type {ReactElement} from 'react';
 import {Badge} from '../../components/Badge';
+import {formatBattery} from '../../components/devices/deviceLabels';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
 import type {RunType} from '../../domain/model/run';
-import {MISSING_VALUE} from '../../domain/units/format';
 import {useAccountSelector} from '../../store/hooks';
 import {formatEnabledChannels} from '../CueSettings/cueOptions';
-
-function formatBattery(batteryPct: number | null): string {
-  return batteryPct === null ? MISSING_VALUE : `${batteryPct}%`;
-}
 
 function InsoleRow(): ReactElement {
   const leftPct = useAccountSelector(

@@ -1,0 +1,71 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
+import {BackHandler} from 'react-native';
+import {renderApp} from '../../../dev/testing/renderApp';
+
+async function startOutdoorRun(wrapper?) {
+  const app = await renderApp('no-runs', wrapper);
+  await fireEvent.press(await screen.findByRole('tab', {name: 'Run'}));
+  await fireEvent.press(await screen.findByRole('radio', {name: 'Pace Coach'}));
+  await app.advanceSeconds(3);
+  await fireEvent.press(screen.getByRole('button', {name: 'Start'}));
+  await screen.findByRole('button', {name: 'Pause'});
+  return app;
+}
+
+test('the back button of Android leaves the run recording on screen', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await startOutdoorRun();
+
+  const isHandled = await act(async () =>
+    addListener.mock.calls.some(([, listener]) => listener()),
+  );
+
+  expect(isHandled).toBe(true);
+  expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+  expect(app.getAccount().store.getState().liveRun.state).toBe('recording');
+});
+
+test('a screen reader finishes the run without holding', async () => {
+  await startOutdoorRun();
+
+  await fireEvent(screen.getByRole('button', {name: 'Hold to finish'}), 'accessibilityAction', {
+    nativeEvent: {actionName: 'activate'},
+  });
+
+  expect(await screen.findByText('Discard?')).toBeOnTheScreen();
+});
+
+test('mute ends with the run', async () => {
+  const app = await startOutdoorRun();
+  await fireEvent.press(screen.getByRole('button', {name: 'Mute speech'}));
+
+  await fireEvent(screen.getByRole('button', {name: 'Hold to finish'}), 'accessibilityAction');
+  await fireEvent.press(await screen.findByRole('button', {name: 'Discard run'}));
+  await screen.findByText('New run');
+
+  expect(app.getAccount().store.getState().cue.isMuted).toBe(false);
+});
+
+test('the whole app commits at most twice in any second of a coached run', async () => {
+  let commitCount = 0;
+  const app = await startOutdoorRun(({children}) => (
+    <Profiler id="app" onRender={() => (commitCount += 1)}>
+      {children}
+    </Profiler>
+  ));
+  await app.advanceSeconds(1);
+
+  const commitCounts = [];
+  for (let second = 0; second < 45; second++) {
+    commitCount = 0;
+    // Separate `act` calls, since one would batch the updates of the whole second.
+    for (let step = 0; step < 8; step++) {
+      await app.advanceSeconds(0.125);
+    }
+    commitCounts.push(commitCount);
+  }
+
+  expect(Math.max(...commitCounts)).toBeLessThanOrEqual(2);
+  expect(app.standIns.cueLog.listCodes('speech')).toContain('tooFast');
+});
