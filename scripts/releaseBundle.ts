@@ -30,11 +30,14 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath], {stdio: 'inherit'});
 }
 
+/** Metro writes an indexed source map, with one section for each module. */
 function readModulePaths(sourceMapPath: string): string[] {
-  const {sources}: {sources: string[]} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sources.map(source =>
-    path.relative(PROJECT_DIRECTORY, source).split(path.sep).join(path.posix.sep),
+  const {sections}: {sections: Array<{map: {sources: string[]}}>} = JSON.parse(
+    fs.readFileSync(sourceMapPath, 'utf8'),
   );
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(PROJECT_DIRECTORY, source).split(path.sep).join(path.posix.sep));
 }
 
 /** Bundles index.js into build/<platform>/ and compiles it, as a release build for Hermes does. */
