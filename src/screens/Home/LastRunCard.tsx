@@ -9,6 +9,7 @@ import {Text} from '../../components/Text';
 import {useUnits} from '../../contexts/account';
 import {formatRelativeDate} from '../../domain/calendar/localDate';
 import type {PaceResult} from '../../domain/coaching/paceResult';
+import {OUTCOME_LABELS} from '../../domain/coaching/paceResultText';
 import {getWeightedMean} from '../../domain/technique/totals';
 import {formatDistance, formatNumber, formatPace} from '../../domain/units/format';
 import {computePaceSPerKm} from '../../domain/units/pace';
@@ -18,13 +19,12 @@ import type {LastRun} from '../../tasks/library/runHistory';
 import {SPACING} from '../../theme';
 
 function PaceResultBadge({paceResult}: {paceResult: PaceResult}): ReactElement {
-  if (paceResult.result === 'met') {
-    return <Badge label="Target met" tone="good" icon="check" />;
-  }
+  const isMet = paceResult.result === 'met';
   return (
     <Badge
-      label={paceResult.outcome === 'tooFast' ? 'Faster than target' : 'Target missed'}
-      tone="fair"
+      label={OUTCOME_LABELS[paceResult.outcome]}
+      tone={isMet ? 'good' : 'fair'}
+      icon={isMet ? 'check' : undefined}
     />
   );
 }

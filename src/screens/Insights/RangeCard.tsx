@@ -39,7 +39,9 @@ function RunProgress({load}: {load: TrainingLoad}): ReactElement {
   const styles = useStyles();
   return (
     <>
-      <Text variant="title">Need more runs</Text>
+      <Text variant="title" role="heading">
+        Need more runs
+      </Text>
       <Row aria-hidden gap={SPACING.xs} style={styles.bar}>
         {Array.from({length: MIN_RANGE_RUN_COUNT}, (_, index) => (
           <View key={index} style={[styles.step, index < load.runCount && styles.completedStep]} />
