@@ -10,6 +10,8 @@ export interface RunAnalysis {
   formDrift: FormDrift;
   /** The distance estimated from steps alone, outdoors. */
   gpsGapDistanceM: number;
+  /** Whether any sample has a position. */
+  hasRoute: boolean;
 }
 
 function computeGpsGapDistanceM(samples: readonly Sample[]): number {
@@ -30,5 +32,6 @@ export function computeRunAnalysis(samples: readonly Sample[]): RunAnalysis {
     heartRateHistogram: computeHeartRateHistogram(samples),
     formDrift: computeFormDrift(samples),
     gpsGapDistanceM: computeGpsGapDistanceM(samples),
+    hasRoute: samples.some(sample => sample.lat !== null),
   };
 }

@@ -39,7 +39,11 @@ export function computeSplitPaceS(start: RunProgress, end: RunProgress, unit: Un
   );
 }
 
-function computeMeanReading(samples: readonly Sample[], field: 'cadenceSpm' | 'hr'): number | null {
+/** Skips missing readings. */
+export function computeMeanReading(
+  samples: readonly Sample[],
+  field: 'cadenceSpm' | 'hr',
+): number | null {
   return computeMean(samples.map(sample => sample[field]).filter(value => value !== null));
 }
 

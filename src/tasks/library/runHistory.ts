@@ -109,7 +109,8 @@ export async function getTrainingHistory(
 ): Promise<TrainingHistory> {
   const fromDate = getWindowStart(today, INSIGHT_WINDOW_DAYS);
   return {
-    runs: await listTrainingRuns(database, {fromDate, toDate: today}),
+    // After travelling west, the last run can be dated after `today`.
+    runs: await listTrainingRuns(database, {fromDate, toDate: MAX_DATE}),
     firstRunDate: await findFirstRunDate(database),
     today,
     heightCm: (await requireUser(database)).heightCm,

@@ -9,15 +9,23 @@ import {
   computeCalibration,
   type Calibration,
 } from '../../domain/distance/calibration';
+import type {ExportFormat} from '../../domain/export/exportFormats';
 import type {Device, DeviceKind} from '../../domain/model/device';
 import type {Units, User} from '../../domain/model/profile';
 import type {Run} from '../../domain/model/run';
 import type {Sample} from '../../domain/model/sample';
 import type {TrainingHistory} from '../../domain/training/trainingHistory';
 import type {Clock} from '../../services/clock';
-import type {TemporaryFiles} from '../../services/files';
+import type {PickedFile, TemporaryFiles} from '../../services/files';
 import type {DatabaseFiles} from '../../services/storage';
 import type {Unsubscribe} from '../../services/unsubscribe';
+import {createBackupFile} from '../backup/createBackupFile';
+import {
+  restoreBackup,
+  type RestoreProgressListener,
+  type RestoreResult,
+} from '../backup/restoreBackup';
+import {createExportFile, type ShareableFile} from '../export/createExportFile';
 import {ListenerSet} from '../listenerSet';
 import {
   correctTreadmillDistance,
@@ -86,8 +94,15 @@ export interface RunLibrary {
   /** Also discards an unfinished run. Idempotent. */
   deleteRun(runId: string): Promise<void>;
 
+  createExportFile(runId: string, format: ExportFormat): Promise<ShareableFile>;
+  /** Rejects with `BackupError`. */
+  createBackupFile(): Promise<ShareableFile>;
+  /** Merges `file` into the account. Rejects with `BackupError`, and then changes nothing. */
+  restoreBackup(file: PickedFile, onProgress: RestoreProgressListener): Promise<RestoreResult>;
+
   /** Fires after a change to finished runs, or to the profile that their figures depend on. */
   onChange(listener: () => void): Unsubscribe;
+  /** Waits for calls in progress. Idempotent. */
   close(): Promise<void>;
 }
 
@@ -105,8 +120,10 @@ type Operation<Arguments extends unknown[], Result> = (
 
 /** Rejects with `DatabaseOpenError`, and then leaves the file untouched. */
 export async function openRunLibrary(options: RunLibraryOptions): Promise<RunLibrary> {
-  const database = await openDatabase(options.databaseFiles, options.fileName);
+  const {databaseFiles, fileName, clock, temporaryFiles} = options;
+  const database = await openDatabase(databaseFiles, fileName);
   const changeListeners = new ListenerSet();
+  let closing: Promise<void> | undefined;
 
   /** Holds the connection for the whole operation, so that no write lands between its queries. */
   function bindConnection<Arguments extends unknown[], Result>(
@@ -160,7 +177,17 @@ export async function openRunLibrary(options: RunLibraryOptions): Promise<RunLib
     correctTreadmillDistance: notifyAfter(bindTransaction(correctTreadmillDistance)),
     deleteRun: notifyAfter(bindTransaction(removeRun)),
 
+    createExportFile: bindConnection((connection, runId, format) =>
+      createExportFile(connection, temporaryFiles, runId, format),
+    ),
+    createBackupFile: bindConnection(connection =>
+      createBackupFile(connection, temporaryFiles, clock),
+    ),
+    restoreBackup: notifyAfter((file, onProgress) =>
+      restoreBackup(database, temporaryFiles, file, onProgress),
+    ),
+
     onChange: listener => changeListeners.add(listener),
-    close: () => closeDatabase(database),
+    close: () => (closing ??= closeDatabase(database)),
   };
 }

@@ -1,0 +1,35 @@
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {createDiskStorage, type DiskStorage} from '../standIns/sqliteOnDisk';
+import type {RunLibrary} from '../../src/tasks/library/runLibrary';
+import {openLibraryWithUser} from './storedRuns';
+
+export interface TestLibrary {
+  library: RunLibrary;
+  storage: DiskStorage;
+  directory: string;
+}
+
+const cleanUpSteps: Array<() => Promise<void> | void> = [];
+
+afterEach(async () => {
+  for (const step of cleanUpSteps.splice(0).reverse()) {
+    await step();
+  }
+});
+
+/** The directory is removed after the test. */
+export function createTestDirectory(): string {
+  const directory = mkdtempSync(join(tmpdir(), 'instep-test-'));
+  cleanUpSteps.push(() => rmSync(directory, {recursive: true}));
+  return directory;
+}
+
+/** Opens a library with a user on real files, and closes it after the test. */
+export async function openTestLibrary(directory = createTestDirectory()): Promise<TestLibrary> {
+  const storage = createDiskStorage(directory);
+  const library = await openLibraryWithUser(storage);
+  cleanUpSteps.push(library.close);
+  return {library, storage, directory};
+}
