@@ -34,6 +34,8 @@ module.exports = {
       ...sharedConfig,
       displayName: 'logic',
       testEnvironment: 'node',
+      // Reading a global is slow in Jest's sandbox, and simulated runs read these in tight loops.
+      sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object'],
       testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/native/'],
       transformIgnorePatterns: ['node_modules/(?!(kysely|uuid)/)'],
@@ -45,7 +47,10 @@ module.exports = {
       testEnvironment: '<rootDir>/dev/testing/jest/environment.js',
       resolver: '<rootDir>/dev/testing/jest/resolver.js',
       setupFiles: ['<rootDir>/dev/testing/jest/setup.js'],
-      testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{src,dev,benchmarks}/**/*.test.tsx',
+        '<rootDir>/src/native/**/*.test.ts',
+      ],
       transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     },
   ],

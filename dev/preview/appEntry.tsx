@@ -22,6 +22,7 @@ async function startPreview(): Promise<void> {
     saveSimulatorState(scope, simulator.getSettings(), clock.getWallTimeMs());
   function applySettings(): void {
     databases.isDiskFull = simulator.getSettings().isDiskFull;
+    databases.areReadsFailing = simulator.getSettings().areReadsFailing;
     saveState();
   }
   applySettings();

@@ -1,8 +1,10 @@
+import {createDistanceGoal} from '../../src/domain/coaching/paceGoal';
 import {DEVICE_KINDS, type DeviceKind} from '../../src/domain/model/device';
 import type {Profile} from '../../src/domain/model/profile';
 import {FORM_PRESETS} from '../simulator/runningForm';
+import {DEFAULT_PROFILE} from '../simulator/simulatedRunner';
 import type {ScenarioRun} from './scenarioRun';
-import {createEvenWeeks, createGoal, createRun, createTwelveWeeks} from './trainingLogs';
+import {createEvenWeeks, createRun, createTwelveWeeks} from './trainingLogs';
 
 export interface Scenario {
   label: string;
@@ -15,9 +17,7 @@ export interface Scenario {
   unfinishedRun?: ScenarioRun;
 }
 
-const PROFILE: Profile = {heightCm: 176, weightKg: 68, birthYear: 1990, maxHr: 190, units: 'km'};
-
-const PAIRED_RUNNER = {profile: PROFILE, pairedDevices: DEVICE_KINDS, runs: []};
+const PAIRED_RUNNER = {profile: DEFAULT_PROFILE, pairedDevices: DEVICE_KINDS, runs: []};
 
 const MILES_RUNS = [
   createRun(9, 8, {
@@ -35,7 +35,7 @@ const MILES_RUNS = [
     paceSPerKm: 348,
     fatiguePerHour: 0.25,
     hasHeartRate: true,
-    goal: createGoal(14_400 / 42.195, 42_195),
+    goal: createDistanceGoal(42_195, 4 * 3600),
   }),
 ];
 
@@ -77,7 +77,7 @@ export const SCENARIOS = {
   miles: {
     ...PAIRED_RUNNER,
     label: 'Marathon in miles',
-    profile: {...PROFILE, units: 'mi'},
+    profile: {...DEFAULT_PROFILE, units: 'mi'},
     runs: MILES_RUNS,
   },
   'recovered-run': {

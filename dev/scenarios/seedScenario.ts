@@ -3,11 +3,11 @@ import {addDays, getLocalDate} from '../../src/domain/calendar/localDate';
 import type {DeviceKind} from '../../src/domain/model/device';
 import type {User} from '../../src/domain/model/profile';
 import {computeFormTargets} from '../../src/domain/training/paceSuggestion';
+import type {Services} from '../../src/services';
 import type {Clock} from '../../src/services/clock';
 import {openAccount, type AccountServices} from '../../src/tasks/account/openAccount';
 import type {RunLibrary} from '../../src/tasks/library/runLibrary';
 import {CredentialStore, type Identity} from '../../src/tasks/session/credentialStore';
-import type {Services} from '../../src/services';
 import {generateSamples} from '../simulator/generateSamples';
 import {SIMULATED_DEVICES} from '../standIns/fakeSensorSource';
 import {listLapTimesS, listSegments, type ScenarioRun} from './scenarioRun';
@@ -96,6 +96,10 @@ async function storeScenario(context: SeedContext, scenario: Scenario): Promise<
   }
 }
 
+export function getTestLogin(name: ScenarioName): Identity {
+  return {email: `${name}@example.com`, authSubject: `scenario-${name}`};
+}
+
 /**
  * Fills empty storage with a scenario's account, which `SessionController.restore` then opens.
  * The test login has no account on the server, so it is left without a token.
@@ -105,7 +109,7 @@ export async function seedScenario(
   name: ScenarioName,
 ): Promise<void> {
   const scenario: Scenario = SCENARIOS[name];
-  const identity: Identity = {email: `${name}@example.com`, authSubject: `scenario-${name}`};
+  const identity = getTestLogin(name);
   const account = await openAccount(services, identity);
   if (scenario.profile) {
     await account.saveProfile(scenario.profile);

@@ -1,5 +1,5 @@
 import {interpolateLinear} from '../../src/domain/arithmetic';
-import type {PaceGoal} from '../../src/domain/model/run';
+import {createPaceGoal} from '../../src/domain/coaching/paceGoal';
 import {Random} from '../simulator/random';
 import {FORM_PRESETS, type RunningForm} from '../simulator/runningForm';
 import type {ScenarioRun} from './scenarioRun';
@@ -22,11 +22,6 @@ export function createRun(
     goal: null,
     ...overrides,
   };
-}
-
-export function createGoal(targetPaceS: number, targetDistanceM: number | null): PaceGoal {
-  const targetTimeS = targetDistanceM === null ? null : (targetPaceS * targetDistanceM) / 1000;
-  return {targetPaceS, targetDistanceM, targetTimeS, tolerancePct: 3};
 }
 
 /**
@@ -77,7 +72,7 @@ export function createTwelveWeeks(): ScenarioRun[] {
       weeksAgo % 2 === 0
         ? {
             title: 'Tempo run',
-            goal: createGoal(targetPaceS, null),
+            goal: createPaceGoal(targetPaceS),
             // Every other tempo run misses its target.
             paceSPerKm: targetPaceS * (weeksAgo % 4 === 0 ? 1.005 : 1.05),
             fatiguePerHour: 2,

@@ -23,11 +23,11 @@ export const FORM_PRESETS = {
     balanceLeftPct: 51.2,
   },
   poor: {
-    cadenceFactor: 0.85,
+    cadenceFactor: 0.83,
     heelStrikeShare: 0.9,
-    leftPronationDeg: 13.5,
-    rightPronationDeg: 10.5,
-    balanceLeftPct: 54.5,
+    leftPronationDeg: 14,
+    rightPronationDeg: 11.5,
+    balanceLeftPct: 55,
   },
 } as const satisfies Record<string, RunningForm>;
 

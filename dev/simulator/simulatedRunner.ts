@@ -1,5 +1,6 @@
 import {clampValue} from '../../src/domain/arithmetic';
 import {INSOLE_BY_FOOT, type DeviceKind, type Foot} from '../../src/domain/model/device';
+import type {Profile} from '../../src/domain/model/profile';
 import {encodeHeartRate, encodeStepFrame} from '../recording/encodeFrames';
 import {computeCadenceSpm, drawStep, type Gait} from './gait';
 import {Drift, Random} from './random';
@@ -24,6 +25,14 @@ export interface RunnerControls {
   leftBatteryPct: number;
   rightBatteryPct: number;
 }
+
+export const DEFAULT_PROFILE: Profile = {
+  heightCm: 176,
+  weightKg: 68,
+  birthYear: 1990,
+  maxHr: 190,
+  units: 'km',
+};
 
 export const DEFAULT_CONTROLS: RunnerControls = {
   paceSPerKm: 330,
@@ -61,8 +70,8 @@ export class SimulatedRunner {
   private effortHeartRateBpm = RESTING_HEART_RATE_BPM + 20;
   private pendingEvents: SimulatedEvent[] = [];
 
-  constructor(options: {seed: number; heightCm: number; controls?: Partial<RunnerControls>}) {
-    this.heightCm = options.heightCm;
+  constructor(options: {seed: number; heightCm?: number; controls?: Partial<RunnerControls>}) {
+    this.heightCm = options.heightCm ?? DEFAULT_PROFILE.heightCm;
     this.controls = {...DEFAULT_CONTROLS, ...options.controls};
     this.random = new Random(options.seed);
     this.gps = new SimulatedGps(this.random);

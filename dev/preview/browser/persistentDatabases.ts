@@ -11,6 +11,7 @@ const GROWING_STATEMENT_PATTERN = /^\s*(INSERT|REPLACE|UPDATE|VACUUM)\b/i;
  */
 export class PersistentDatabases implements DatabaseFiles {
   isDiskFull = false;
+  areReadsFailing = false;
   readonly memoryStorage: MemoryStorage;
   private readonly changedFileNames = new Set<string>();
   private lastSave = Promise.resolve();
@@ -33,6 +34,9 @@ export class PersistentDatabases implements DatabaseFiles {
       execute: async (sql, parameters) => {
         if (this.isDiskFull && GROWING_STATEMENT_PATTERN.test(sql)) {
           throw new Error('database or disk is full');
+        }
+        if (this.areReadsFailing && /^\s*SELECT\b/i.test(sql)) {
+          throw new Error('disk I/O error');
         }
         const result = await connection.execute(sql, parameters);
         isInTransaction =

@@ -7,6 +7,7 @@ const PHONE_TOGGLES = [
   ['isAntPlusConnected', 'ANT+ device connected'],
   ['isBatteryOptimized', 'Battery optimisation'],
   ['isDiskFull', 'Disk full'],
+  ['areReadsFailing', 'Storage unreadable'],
   ['areTimersFrozen', 'Timers frozen, as when locked'],
 ] as const;
 

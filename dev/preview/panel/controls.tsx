@@ -22,7 +22,12 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-export function Choice<Value>({label, options, value, onChange}: ChoiceProps<Value>): ReactElement {
+export function Choice<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   return (
     <div className="row" role="group" aria-label={label}>
       <span>{label}</span>

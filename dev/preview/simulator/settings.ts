@@ -22,6 +22,7 @@ export interface SimulatorSettings extends Omit<RunnerControls, 'form'>, Permiss
   isOnline: boolean;
   isBatteryOptimized: boolean;
   isDiskFull: boolean;
+  areReadsFailing: boolean;
   /** Stops the app's timers, as a locked screen does. */
   areTimersFrozen: boolean;
   areHeadphonesConnected: boolean;
@@ -43,6 +44,7 @@ export const DEFAULT_SIMULATOR_SETTINGS: SimulatorSettings = {
   isOnline: true,
   isBatteryOptimized: false,
   isDiskFull: false,
+  areReadsFailing: false,
   areTimersFrozen: false,
   areHeadphonesConnected: false,
   isAntPlusConnected: false,

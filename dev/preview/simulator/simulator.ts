@@ -7,8 +7,6 @@ import {SimulatedRunner} from '../../simulator/simulatedRunner';
 import type {StandIns} from '../../standIns/createStandIns';
 import type {SimulatorSettings} from './settings';
 
-const RUNNER = {seed: 1, heightCm: 176};
-
 /** Keeps the stand-ins and a simulated runner in step with one `SimulatorSettings` object. */
 export class Simulator {
   readonly listeners = new ListenerSet();
@@ -23,7 +21,7 @@ export class Simulator {
     },
     openSystemSettings: () => this.standIns.permissions.openSystemSettings(),
   };
-  private readonly runner = new SimulatedRunner(RUNNER);
+  private readonly runner = new SimulatedRunner({seed: 1});
 
   constructor(
     private readonly standIns: StandIns,

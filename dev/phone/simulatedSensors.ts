@@ -1,0 +1,23 @@
+import type {Clock} from '../../src/services/clock';
+import type {SensorSource} from '../../src/services/sensorSource';
+import {startLiveSimulation} from '../simulator/liveSimulation';
+import {SimulatedRunner} from '../simulator/simulatedRunner';
+import {createStandIns} from '../standIns/createStandIns';
+import {VirtualClock} from '../standIns/virtualClock';
+
+const TICK_INTERVAL_MS = 50;
+
+/** Insoles and a strap on a runner who follows `realClock`. They stop whenever its timers do. */
+export function createSimulatedSensors(realClock: Clock): SensorSource {
+  const clock = new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0});
+  const standIns = createStandIns(clock);
+  startLiveSimulation(new SimulatedRunner({seed: 1}), standIns);
+  let lastTickMs = realClock.getMonotonicTimeMs();
+  realClock.startInterval(() => {
+    const nowMs = realClock.getMonotonicTimeMs();
+    // Steps that were missed while timers stood still are not made up in a burst.
+    clock.advance(Math.min(nowMs - lastTickMs, 1000));
+    lastTickMs = nowMs;
+  }, TICK_INTERVAL_MS);
+  return standIns.sensorSource;
+}
