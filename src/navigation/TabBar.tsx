@@ -7,7 +7,8 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from '../components/Icon';
 import {Text} from '../components/Text';
 import {Touchable} from '../components/Touchable';
-import {createThemedStyles, RADIUS, SPACING} from '../theme';
+import {useServices} from '../contexts/services';
+import {createThemedStyles, RADIUS, SPACING, useTheme} from '../theme';
 import type {TabParamList} from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -21,11 +22,19 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
 /** Floats over the screens, and reports its height so that they can keep their last row clear. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const {colors} = useTheme();
+  const {Gradient} = useServices();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.container, {paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.sm)}]}>
+      <Gradient
+        colors={[`${colors.backgroundEnd}00`, colors.backgroundEnd, colors.backgroundEnd]}
+        start={{x: 0, y: 0}}
+        end={{x: 0, y: 1}}
+        style={StyleSheet.absoluteFill}
+      />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -63,12 +72,14 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
   );
 }
 
-const useStyles = createThemedStyles(({colors, shadow}) =>
+const useStyles = createThemedStyles(({colors, shadow, isDark}) =>
   StyleSheet.create({
-    container: {position: 'absolute', left: 10, right: 10, bottom: 0},
+    container: {position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: 10},
     bar: {
       flexDirection: 'row',
       borderRadius: RADIUS.card,
+      borderWidth: isDark ? 1 : 0,
+      borderColor: colors.divider,
       backgroundColor: colors.tabBar,
       ...shadow,
     },

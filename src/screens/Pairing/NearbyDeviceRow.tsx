@@ -6,6 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import type {Advertisement} from '../../services/sensorSource';
 import {SPACING} from '../../theme';
 
@@ -22,6 +23,7 @@ export function NearbyDeviceRow({
   isDisabled,
   onPair,
 }: NearbyDeviceRowProps): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const {name, icon} = DEVICE_LABELS[advertisement.kind];
   return (
     <Touchable
@@ -30,7 +32,7 @@ export function NearbyDeviceRow({
       disabled={isDisabled}
       onPress={onPair}>
       <ListRow
-        leading={<IconTile name={icon} />}
+        leading={!isNarrow && <IconTile name={icon} />}
         title={name}
         detail={advertisement.name ?? undefined}
         trailing={

@@ -11,15 +11,18 @@ import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {CODE_LENGTH, parseEmail} from '../../domain/input/signInInput';
 import {useSendCode} from '../../hooks/account';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import type {RootScreenProps} from '../../navigation/routes';
 import {SPACING} from '../../theme';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElement {
   const [text, setText] = useState('');
   const [inputError, setInputError] = useState<string | null>(null);
-  const isCompact = useIsCompactHeight();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsCompactHeight() || isKeyboardVisible;
   const sendCode = useSendCode();
+  const hasRoomForHints = !isKeyboardVisible && !(isCompact && sendCode.isError);
   const isRateLimited = classifyApiError(sendCode.error).kind === 'rateLimited';
 
   function submitEmail(): void {
@@ -64,21 +67,24 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElem
             isBusy={sendCode.isPending}
             onPress={submitEmail}
           />
-          {isRateLimited ? (
+          {isRateLimited && (
             <Button
               label="I already have a code"
               variant="link"
               onPress={() => navigation.navigate('VerifyCode', {email: sendCode.variables ?? ''})}
             />
-          ) : (
-            <Text variant="detail" align="center">
-              We email you a {CODE_LENGTH}-digit code. No password needed.
-            </Text>
           )}
-          <Row gap={SPACING.sm} justify="center" style={!isCompact && styles.privacy}>
-            <Icon name="lock" size={13} color="textSecondary" />
-            <Text variant="detail">Your runs stay on this phone.</Text>
-          </Row>
+          {hasRoomForHints && (
+            <>
+              <Text variant="detail" align="center">
+                We email you a {CODE_LENGTH}-digit code. No password needed.
+              </Text>
+              <Row gap={SPACING.sm} justify="center" style={!isCompact && styles.privacy}>
+                <Icon name="lock" size={13} color="textSecondary" />
+                <Text variant="detail">Your runs stay on this phone.</Text>
+              </Row>
+            </>
+          )}
         </View>
       }>
       <View style={styles.brand}>
