@@ -69,7 +69,7 @@ const createInitialSchema: Migration = schemaName => [
   `CREATE TABLE ${schemaName}.samples (
     ${RUN_KEY_COLUMN},
     t INTEGER NOT NULL CHECK (t > 0),
-    distanceM REAL NOT NULL,
+    distanceM REAL NOT NULL CHECK (distanceM BETWEEN 0 AND 1e7),
     movingS REAL NOT NULL,
     latE7 INTEGER,
     lonE7 INTEGER,

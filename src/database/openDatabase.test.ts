@@ -21,6 +21,7 @@ test.each([
   ['foreign_keys', 1],
   ['journal_mode', 'wal'],
   ['secure_delete', 1],
+  ['temp_store', 2],
 ])('an open database has %s set to %s', async (pragmaName, expected) => {
   const database = await (await createDatabaseFile()).openFile();
   const {rows} = await sql.raw(`PRAGMA ${pragmaName}`).execute(database);

@@ -41,6 +41,8 @@ async function prepareDatabase(
       new RangeError(`user_version must be at most ${migrations.length}, received ${version}`),
     );
   }
+  // Android has no default temporary directory, so a statement journal that spills to disk fails.
+  await sql`PRAGMA temp_store = MEMORY`.execute(database);
   await migrateSchema(database, 'main', version, migrations).catch(error => {
     throw new DatabaseOpenError('migrationFailed', error);
   });

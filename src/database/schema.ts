@@ -26,7 +26,7 @@ interface RecordingsTable extends RunReference {
 }
 
 /** A column with the suffix `E2` or `E7` holds the `Sample` field times 10^2 or 10^7, rounded. */
-export interface SampleRow extends RunReference {
+export interface SampleRow {
   t: number;
   distanceM: number;
   movingS: number;
@@ -58,7 +58,7 @@ export interface Tables {
   devices: Device;
   runs: RunsTable;
   recordings: RecordingsTable;
-  samples: SampleRow;
+  samples: RunReference & SampleRow;
   paceTargets: RunReference & PaceGoal & {id: string; resultJson: string};
   splits: RunReference & Omit<Split, 'runId'>;
   laps: RunReference & Lap;

@@ -1,5 +1,5 @@
 import {CompiledQuery} from 'kysely';
-import {createEmptyEvidence, type CalibrationEvidence} from '../../domain/distance/calibration';
+import {createEmptyEvidence, type CalibrationEvidence} from '../../domain/distance/evidence';
 import type {FormTargets, RunPause} from '../../domain/model/run';
 import type {Database} from '../schema';
 import {selectNewestRuns} from './finishedRuns';
@@ -51,7 +51,7 @@ export async function getRecording(database: Database, runKey: number): Promise<
 
 /**
  * Returns the `runKey`, or null and changes nothing when the run is finished or deleted. This runs
- * every recorded second, so it bypasses the query builder.
+ * throughout a recording, so it bypasses the query builder.
  */
 export async function saveCheckpoint(
   database: Database,

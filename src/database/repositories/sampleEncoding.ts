@@ -6,6 +6,32 @@ import type {SampleRow} from '../schema';
 const E2 = 1e2;
 const E7 = 1e7;
 
+/** Every column apart from `runKey` and the two exact totals. */
+export const READING_COLUMNS = [
+  't',
+  'latE7',
+  'lonE7',
+  'accE2',
+  'paceE2',
+  'cadenceE2',
+  'stepLengthE2',
+  'footStrike',
+  'pronationE2',
+  'balanceLeftE2',
+  'hr',
+  'isGpsGap',
+  'leftHeelCount',
+  'leftMidCount',
+  'leftForeCount',
+  'leftContactE2',
+  'leftPronationE2',
+  'rightHeelCount',
+  'rightMidCount',
+  'rightForeCount',
+  'rightContactE2',
+  'rightPronationE2',
+] as const;
+
 /** The index is the stored code, which must not follow a change of the insole protocol. */
 const STORED_FOOT_STRIKES: readonly FootStrike[] = ['heel', 'mid', 'fore'];
 
@@ -35,10 +61,9 @@ function decodeFoot(
   };
 }
 
-export function encodeSample(runKey: number, sample: Sample): SampleRow {
+export function encodeSample(sample: Sample): SampleRow {
   const {left, right} = sample;
   return {
-    runKey,
     t: sample.t,
     distanceM: sample.distanceM,
     movingS: sample.movingS,
@@ -66,14 +91,17 @@ export function encodeSample(runKey: number, sample: Sample): SampleRow {
   };
 }
 
-export function decodeSample(row: SampleRow): Sample {
+export function decodeSample(
+  totals: Pick<SampleRow, 'distanceM' | 'movingS'>,
+  row: Pick<SampleRow, (typeof READING_COLUMNS)[number]>,
+): Sample {
   return {
     t: row.t,
     lat: decodeFixedPoint(row.latE7, E7),
     lon: decodeFixedPoint(row.lonE7, E7),
     accM: decodeFixedPoint(row.accE2, E2),
-    distanceM: row.distanceM,
-    movingS: row.movingS,
+    distanceM: totals.distanceM,
+    movingS: totals.movingS,
     paceSPerKm: decodeFixedPoint(row.paceE2, E2),
     cadenceSpm: decodeFixedPoint(row.cadenceE2, E2),
     stepLengthCm: decodeFixedPoint(row.stepLengthE2, E2),

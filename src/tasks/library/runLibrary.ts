@@ -2,6 +2,7 @@ import {closeDatabase, openDatabase} from '../../database/openDatabase';
 import {deleteDevice, listDevices, saveDevice} from '../../database/repositories/devices';
 import {listRunsInRange} from '../../database/repositories/finishedRuns';
 import {listCalibrationEvidence, type RunCheckpoint} from '../../database/repositories/recordings';
+import {insertSample} from '../../database/repositories/samples';
 import {getUser, saveUser} from '../../database/repositories/users';
 import type {Database} from '../../database/schema';
 import {
@@ -68,6 +69,8 @@ export interface RunLibrary {
     samples: readonly Sample[],
     checkpoint: RunCheckpoint,
   ): Promise<void>;
+  /** As `appendSamples` without a checkpoint, in one statement: for the ordinary second. */
+  appendSample(runId: string, sample: Sample): Promise<void>;
   getUnfinishedRun(): Promise<UnfinishedRun | null>;
   /** Takes the totals from the last stored sample. Idempotent. */
   finishRun(runId: string, endedAt: string): Promise<void>;
@@ -159,6 +162,7 @@ export async function openRunLibrary(options: RunLibraryOptions): Promise<RunLib
 
     createRun: bindTransaction(createRun),
     appendSamples: bindTransaction(appendSamples),
+    appendSample: (runId, sample) => insertSample(database, runId, sample),
     getUnfinishedRun: bindConnection(getUnfinishedRun),
     finishRun: notifyAfter(bindTransaction(finishRun)),
     getCalibration: async () =>

@@ -75,6 +75,17 @@ test('a repeated write stores each sample once', async () => {
   expect(await library.listSamples(runId)).toEqual(samples);
 });
 
+test('a single sample is stored once, and only while the run is in progress', async () => {
+  const {library} = await openTestLibrary();
+  const [first, second] = buildSteadySamples({durationS: 2, speedMps: 4});
+  const {runId, endedAt} = await storeUnfinishedRun(library, {samples: []});
+  await library.appendSample(runId, first);
+  await library.appendSample(runId, first);
+  await library.finishRun(runId, endedAt);
+  await library.appendSample(runId, second);
+  expect(await library.listSamples(runId)).toEqual([first]);
+});
+
 test('a failed write stores neither its samples nor its checkpoint', async () => {
   const {library} = await openTestLibrary();
   const {runId} = await storeUnfinishedRun(library, {samples: []});
