@@ -1,8 +1,5 @@
-import {
-  computeCalibration,
-  type Calibration,
-  type CalibrationEvidence,
-} from '../../src/domain/distance/calibration';
+import {computeCalibration, type Calibration} from '../../src/domain/distance/calibration';
+import type {CalibrationEvidence} from '../../src/domain/distance/evidence';
 import {MotionTracker} from '../../src/domain/distance/motionTracker';
 import type {Sample} from '../../src/domain/model/sample';
 import {parseHeartRateBpm} from '../../src/domain/sensors/heartRate';

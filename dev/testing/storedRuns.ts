@@ -1,6 +1,6 @@
 import type {RunCheckpoint} from '../../src/database/repositories/recordings';
 import {addDays} from '../../src/domain/calendar/localDate';
-import {createEmptyEvidence} from '../../src/domain/distance/calibration';
+import {createEmptyEvidence} from '../../src/domain/distance/evidence';
 import type {User} from '../../src/domain/model/profile';
 import type {Sample} from '../../src/domain/model/sample';
 import type {Services} from '../../src/services';

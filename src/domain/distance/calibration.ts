@@ -1,28 +1,72 @@
-import * as z from 'zod/mini';
+import type {CalibrationEvidence, StepTotals} from './evidence';
+import {GAITS, type GaitReading} from './stepLengthModel';
 
-export const CALIBRATION_RUN_COUNT = 20;
+/** Uncorrected treadmill runs teach nothing but count too, so this covers months of them. */
+export const CALIBRATION_RUN_COUNT = 100;
 
-export const calibrationEvidenceSchema = z.object({modelM: z.number(), recordedM: z.number()});
+/** Older observations have almost no influence left. */
+const MAX_OBSERVATION_COUNT = 16;
+/** A typed distance further than this from the recorded one is more likely a mistake. */
+const CORRECTION_RATIO_RANGE = {min: 0.67, max: 1.5};
+/** Less distance than this in one gait says too little about it. */
+const MIN_OBSERVED_M = 50;
+/** The relative error of a long measurement. */
+const OBSERVATION_SIGMA = 0.005;
+/** The error at the ends of a measurement: GPS noise, or the rounding of a treadmill's display. */
+const ENDPOINT_SIGMA_M = 5;
+/** A correction cannot tell which gait was off, so each is uncertain by a share of the other. */
+const OTHER_GAIT_SIGMA = 0.1;
+/** While both insoles were lost, the belt may have run at about this speed. */
+const DISCONNECTED_SPEED_MPS = 3;
 
-/** What one run says about the runner's step length. Opaque outside this directory. */
-export type CalibrationEvidence = z.infer<typeof calibrationEvidenceSchema>;
+/** The runner's true speed over the model's, at one contact time and cadence. */
+export interface ScaleObservation extends Omit<GaitReading, 'modelSpeedMps'> {
+  scale: number;
+  sigma: number;
+}
 
 export interface Calibration {
-  scale: number | null;
+  /** Oldest first. */
+  observations: ScaleObservation[];
 }
 
-export function createEmptyEvidence(): CalibrationEvidence {
-  return {modelM: 0, recordedM: 0};
+interface CalibrationRun {
+  evidence: CalibrationEvidence;
+  /** The typed treadmill distance over the recorded one. */
+  correctionRatio: number | null;
 }
 
-/** `runs` is newest first. `correctionRatio` is the typed distance over the recorded one. */
-export function computeCalibration(
-  runs: ReadonlyArray<{evidence: CalibrationEvidence; correctionRatio: number | null}>,
-): Calibration {
-  for (const {evidence, correctionRatio} of runs) {
-    if (correctionRatio !== null && correctionRatio >= 0.67 && correctionRatio <= 1.5) {
-      return {scale: (correctionRatio * evidence.recordedM) / evidence.modelM};
+/** `runs` is newest first. */
+export function computeCalibration(runs: readonly CalibrationRun[]): Calibration {
+  const observations = runs.flatMap(listRunObservations).slice(0, MAX_OBSERVATION_COUNT);
+  return {observations: observations.reverse()};
+}
+
+/** Returns one observation for each gait with enough distance in `totals`. */
+export function listObservations(totals: StepTotals): ScaleObservation[] {
+  return GAITS.flatMap(gait => {
+    const {modelM, distanceM, contactTerm, cadenceTerm} = totals[gait];
+    if (Math.min(modelM, distanceM) < MIN_OBSERVED_M) {
+      return [];
     }
+    const sigma = Math.hypot(OBSERVATION_SIGMA, ENDPOINT_SIGMA_M / distanceM);
+    return {gait, contactTerm, cadenceTerm, scale: distanceM / modelM, sigma};
+  });
+}
+
+function listRunObservations({evidence, correctionRatio}: CalibrationRun): ScaleObservation[] {
+  const {recorded, measured, disconnectedS} = evidence;
+  const {min, max} = CORRECTION_RATIO_RANGE;
+  if (correctionRatio === null || !(correctionRatio >= min && correctionRatio <= max)) {
+    return listObservations(measured);
   }
-  return {scale: null};
+  return listObservations(recorded).map(observation => {
+    const otherGaitM = recorded[observation.gait === 'running' ? 'walking' : 'running'].distanceM;
+    const unexplainedM = OTHER_GAIT_SIGMA * otherGaitM + DISCONNECTED_SPEED_MPS * disconnectedS;
+    return {
+      ...observation,
+      scale: observation.scale * correctionRatio,
+      sigma: Math.hypot(observation.sigma, unexplainedM / recorded[observation.gait].distanceM),
+    };
+  });
 }

@@ -1,11 +1,17 @@
 import {GaitWindow} from '../gait/gaitWindow';
 import {StepDecoder} from '../gait/stepDecoder';
-import type {Foot} from '../model/device';
+import {FEET, type Foot} from '../model/device';
 import type {RunType} from '../model/run';
 import type {LocationFix, Sample} from '../model/sample';
 import type {StepFrame} from '../sensors/insoleProtocol';
-import {computePaceSPerKm} from '../units/pace';
-import {createEmptyEvidence, type Calibration, type CalibrationEvidence} from './calibration';
+import type {Calibration} from './calibration';
+import {createEmptyEvidence, type CalibrationEvidence} from './evidence';
+import {GpsOdometer} from './gpsOdometer';
+import {GpsTrack} from './gpsTrack';
+import {MotionTotals} from './motionTotals';
+import {StepFusion} from './stepFusion';
+import type {Gait} from './stepLengthModel';
+import {StepOdometer} from './stepOdometer';
 
 export interface MotionTrackerOptions {
   runType: RunType;
@@ -15,86 +21,146 @@ export interface MotionTrackerOptions {
   resumeFrom?: {t: number; distanceM: number; movingS: number; evidence: CalibrationEvidence};
 }
 
-/** Turns steps and fixes into samples. All times are recording time: pauses are removed. */
+/**
+ * Turns steps and fixes into one sample a second (docs/distance.md). All times are recording time,
+ * with pauses removed. Add the events up to and including second `t` before `closeSecond(t)`.
+ */
 export class MotionTracker {
-  private readonly options: MotionTrackerOptions;
+  private readonly isOutdoor: boolean;
   private readonly decoders = {left: new StepDecoder('left'), right: new StepDecoder('right')};
+  private readonly isConnected = {left: true, right: true};
   private readonly gaitWindow = new GaitWindow();
-  private readonly evidence: CalibrationEvidence;
-  private scale: number | null;
-  private modelSpeedMps = 0;
-  private distanceM: number;
-  private movingS: number;
-  private lastFix: {fix: LocationFix; timeMs: number} | null = null;
+  private readonly stepOdometer = new StepOdometer();
+  private readonly track = new GpsTrack();
+  private readonly gpsOdometer = new GpsOdometer(this.track);
+  private readonly fusion: StepFusion;
+  private readonly totals: MotionTotals;
+  private disconnectedS: number;
+  private gait: Gait = 'running';
+  /** What measured the last second. Null when the runner did not move. */
+  private source: 'steps' | 'gps' | null = null;
 
-  constructor(options: MotionTrackerOptions) {
-    this.options = options;
-    this.scale = options.calibration.scale;
-    this.distanceM = options.resumeFrom?.distanceM ?? 0;
-    this.movingS = options.resumeFrom?.movingS ?? 0;
-    this.evidence = {...(options.resumeFrom?.evidence ?? createEmptyEvidence())};
+  constructor({runType, heightCm, calibration, resumeFrom}: MotionTrackerOptions) {
+    const evidence = resumeFrom?.evidence ?? createEmptyEvidence();
+    this.isOutdoor = runType === 'outdoor';
+    this.fusion = new StepFusion({heightCm, calibration, evidence, track: this.track});
+    this.totals = new MotionTotals(resumeFrom ?? {t: 0, distanceM: 0, movingS: 0});
+    this.disconnectedS = evidence.disconnectedS;
   }
 
+  /** Drops a repeat of a recent frame. */
   addStep(foot: Foot, frame: StepFrame, timeMs: number): void {
     const step = this.decoders[foot].decodeFrame(frame, timeMs);
-    if (step) {
+    if (step !== null) {
       this.gaitWindow.addStep(step);
-      this.modelSpeedMps = 0.017 * this.options.heightCm * (250 / step.contactMs) ** 1.76;
+      this.stepOdometer.addStep(step);
     }
   }
 
+  /** Drops a stale, inaccurate or impossible fix, and any fix indoors. */
   addFix(fix: LocationFix, timeMs: number): void {
-    this.lastFix = {fix, timeMs};
+    if (this.isOutdoor) {
+      this.track.addFix(fix, timeMs);
+    }
   }
 
   setInsoleConnected(foot: Foot, isConnected: boolean): void {
+    this.isConnected[foot] = isConnected;
     if (!isConnected) {
       this.gaitWindow.clearFoot(foot);
     }
   }
 
   restartAfterPause(): void {
-    this.decoders.left.resetClock();
-    this.decoders.right.resetClock();
+    for (const foot of FEET) {
+      this.decoders[foot].resetClock();
+      this.gaitWindow.clearFoot(foot);
+    }
+    this.track.restart();
+    this.totals.restartPaceWindow();
   }
 
+  /** Returns false outdoors, while standing, and when `speedMps` cannot be the runner's speed. */
   matchTreadmillSpeed(speedMps: number): boolean {
-    this.scale = speedMps / this.modelSpeedMps;
-    return true;
+    const isMatched = !this.isOutdoor && this.fusion.matchSpeed(speedMps);
+    if (isMatched) {
+      this.totals.restartPaceWindow();
+    }
+    return isMatched;
   }
 
   closeSecond(t: number): Omit<Sample, 'hr'> {
-    const gait = this.gaitWindow.closeSecond(t);
-    const modelM = gait.footStrike === null ? 0 : this.modelSpeedMps;
-    const movedM = modelM * (this.scale ?? 1);
-    this.evidence.modelM += modelM;
-    this.evidence.recordedM += movedM;
-    this.distanceM += movedM;
-    this.movingS += movedM > 0 ? 1 : 0;
-    const fix = this.lastFix && 1000 * t - this.lastFix.timeMs < 5000 ? this.lastFix.fix : null;
+    const nowMs = 1000 * t;
+    const hasInsole = this.isConnected.left || this.isConnected.right;
+    this.disconnectedS += hasInsole ? 0 : 1;
+    this.source = this.countSteps(nowMs, hasInsole) ?? this.countGps(nowMs);
+    const windowPaceSPerKm = this.totals.closeSecond();
+    const paceSPerKm = this.source === null ? null : windowPaceSPerKm;
+    const gaitMetrics = this.gaitWindow.closeSecond(t);
+    const position = this.track.getPosition(nowMs);
     return {
       t,
-      lat: fix?.lat ?? null,
-      lon: fix?.lon ?? null,
-      accM: fix?.accM ?? null,
-      distanceM: this.distanceM,
-      movingS: this.movingS,
-      paceSPerKm: computePaceSPerKm(movedM, 1),
-      stepLengthCm: gait.cadenceSpm === null ? null : (6000 * movedM) / gait.cadenceSpm,
-      isGpsGap: this.options.runType === 'outdoor' && fix === null,
-      ...gait,
+      ...position,
+      isGpsGap: this.isOutdoor && position.isGpsGap,
+      distanceM: this.totals.distanceM,
+      movingS: this.totals.movingS,
+      paceSPerKm,
+      stepLengthCm: computeStepLengthCm(paceSPerKm, gaitMetrics.cadenceSpm),
+      ...gaitMetrics,
     };
   }
 
+  /** False while noisy GPS is still measuring a new runner's stride. */
   isScaleEstablished(): boolean {
-    return true;
+    return !this.isOutdoor || this.source === 'gps' || this.isCalibrated();
   }
 
+  /** False while the pace from steps is only the model's estimate. */
   isCalibrated(): boolean {
-    return this.scale !== null;
+    return this.fusion.isCalibrated(this.gait);
   }
 
   getEvidence(): CalibrationEvidence {
-    return {...this.evidence};
+    return {...this.fusion.getTotals(), disconnectedS: this.disconnectedS};
   }
+
+  private countSteps(nowMs: number, hasInsole: boolean): 'steps' | null {
+    const motion = this.stepOdometer.measureMotion(nowMs);
+    if (motion === null) {
+      this.fusion.interruptSteps();
+      return null;
+    }
+    const {reading, startMs, endMs} = motion;
+    this.gait = reading.gait;
+    this.totals.addMovement(startMs, endMs, durationS =>
+      this.isOutdoor
+        ? this.fusion.addOutdoorSteps(reading, durationS, endMs === nowMs ? nowMs : null)
+        : this.fusion.addIndoorSteps(reading, durationS),
+    );
+    this.gpsOdometer.reset();
+    if (hasInsole) {
+      return 'steps';
+    }
+    // The steps ended with the link, not because the runner stopped.
+    this.fusion.interruptSteps();
+    this.gpsOdometer.assumeMoving();
+    return null;
+  }
+
+  private countGps(nowMs: number): 'gps' | null {
+    const motion = this.gpsOdometer.measureMotion(this.totals.countedUntilMs, nowMs);
+    if (motion === null) {
+      return null;
+    }
+    this.totals.addMovement(motion.startMs, nowMs, durationS => motion.speedMps * durationS);
+    return 'gps';
+  }
+}
+
+function computeStepLengthCm(paceSPerKm: number | null, cadenceSpm: number | null): number | null {
+  if (paceSPerKm === null || cadenceSpm === null) {
+    return null;
+  }
+  const stepsPerKm = (paceSPerKm * cadenceSpm) / 60;
+  return 100_000 / stepsPerKm;
 }

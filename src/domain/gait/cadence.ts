@@ -7,8 +7,12 @@ export const MIN_RUNNING_CADENCE_SPM = 135;
 /** A stride is two steps: one of each foot. */
 const STEPS_PER_STRIDE = 2;
 
+export function convertStrideToCadenceSpm(strideMs: number): number {
+  return (STEPS_PER_STRIDE * 60_000) / strideMs;
+}
+
 /** Returns null when no step in `steps` has a stride time. One foot's steps are enough. */
 export function computeCadenceSpm(steps: readonly Step[]): number | null {
   const strideMs = computeMean(steps.map(step => step.strideMs).filter(value => value !== null));
-  return strideMs === null ? null : (STEPS_PER_STRIDE * 60_000) / strideMs;
+  return strideMs === null ? null : convertStrideToCadenceSpm(strideMs);
 }

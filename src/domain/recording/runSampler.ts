@@ -6,7 +6,8 @@ import {
   type RunProgress,
 } from '../analysis/progress';
 import {RunCoach, type CoachContext, type CoachStatus} from '../coaching/runCoach';
-import type {Calibration, CalibrationEvidence} from '../distance/calibration';
+import type {Calibration} from '../distance/calibration';
+import type {CalibrationEvidence} from '../distance/evidence';
 import {MotionTracker} from '../distance/motionTracker';
 import type {Cue} from '../model/cue';
 import type {FormTargets, Lap, PaceGoal, RunType} from '../model/run';

@@ -3,7 +3,7 @@ import type {BackupRun} from '../../database/backupFile';
 import type {RunAnalysis} from '../../domain/analysis/runAnalysis';
 import {getLocalDate} from '../../domain/calendar/localDate';
 import type {PaceResult} from '../../domain/coaching/paceResult';
-import {calibrationEvidenceSchema} from '../../domain/distance/calibration';
+import {calibrationEvidenceSchema} from '../../domain/distance/evidence';
 import type {FormTargets, RunPause} from '../../domain/model/run';
 import type {TechniqueTotals} from '../../domain/technique/totals';
 

@@ -1,4 +1,4 @@
-import {isFixUsableForStart, MAX_FIX_AGE_MS} from '../../domain/distance/fixQuality';
+import {isFixUsable, MAX_FIX_AGE_MS} from '../../domain/distance/fixQuality';
 import type {LocationFix} from '../../domain/model/sample';
 import type {Clock} from '../../services/clock';
 import type {LocationFailure, LocationSource} from '../../services/locationSource';
@@ -122,7 +122,7 @@ export class LocationMonitor {
     const accuracyM = fix !== null && fix.ageMs <= MAX_FIX_AGE_MS ? fix.accM : null;
     store.dispatch(
       locationChanged({
-        status: fix !== null && isFixUsableForStart(fix) ? 'ready' : 'searching',
+        status: fix !== null && isFixUsable(fix) ? 'ready' : 'searching',
         accuracyM: accuracyM !== null && accuracyM > 0 ? Math.ceil(accuracyM) : null,
         failure,
         canStartAnyway: nowMs - startMs >= START_ANYWAY_DELAY_MS,

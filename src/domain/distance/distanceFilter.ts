@@ -1,0 +1,152 @@
+import {clampValue} from '../arithmetic';
+import type {ScaleObservation} from './calibration';
+import type {GpsNoise} from './gpsNoise';
+import {KalmanFilter, type StateWeights} from './kalmanFilter';
+import {computePriorScale, type Gait, type GaitReading} from './stepLengthModel';
+
+// State indexes. The first five add up to the scale: the runner's true speed over the model's.
+const SCALE_BY_GAIT: Record<Gait, number> = {running: 0, walking: 1};
+/** How this runner's speed departs from the model's as contact time and cadence change. */
+const CONTACT_SLOPE = 2;
+const CADENCE_SLOPE = 3;
+/** The passing effect of slope, wind and surface on the scale. */
+const TERRAIN = 4;
+/** The true distance minus the distance shown. */
+const PENDING_M = 5;
+/** The GPS error along the direction of travel. */
+const GPS_ERROR_M = 6;
+/** `PENDING_M` plus `GPS_ERROR_M` at the start of the open path. */
+const PATH_OFFSET_M = 7;
+
+// How much runners differ from the model, as standard deviations.
+const RUNNING_SCALE_SIGMA = 0.1;
+const WALKING_SCALE_SIGMA = 0.15;
+const CONTACT_SLOPE_SIGMA = 0.3;
+const CADENCE_SLOPE_SIGMA = 0.5;
+/** Shoes and form change between runs, so the newest run counts most. */
+const RUN_TO_RUN_SIGMA = 0.02;
+/** Fatigue: 2% in an hour. */
+const SCALE_DRIFT_PER_ROOT_S = 0.0003;
+const TERRAIN_SIGMA = 0.015;
+const TERRAIN_CORRELATION_TIME_S = 100;
+/** The relative error of one second of steps. Walking includes stepping aside and shuffling. */
+const RUNNING_STEP_SIGMA = 0.03;
+const WALKING_STEP_SIGMA = 0.5;
+/** The uncorrelated part of a path's error, in seconds of GPS diffusion. */
+const PATH_ERROR_S = 0.5;
+const SCALE_RANGE = {min: 0.2, max: 5};
+
+// A correction to the distance distorts the pace, so noise makes it smaller and slower.
+/** A pending distance within this many sigmas of the GPS error is left alone. */
+const CORRECTION_DEADBAND_SIGMA_COUNT = 2;
+/** At a GPS diffusion of 1 m²/s, a correction takes 200 s and changes the speed by up to 0.5%. */
+const CORRECTION_TIME_S = 200;
+const CORRECTION_SHARE = 0.005;
+/** Under 1, so that the distance never decreases. */
+const MAX_CORRECTION_SHARE = 0.9;
+
+/** Estimates the runner's scale, and the error of the distance so far, from steps and GPS paths. */
+export class DistanceFilter {
+  private readonly filter: KalmanFilter;
+
+  /** `observations` is oldest first. */
+  constructor(heightCm: number, observations: readonly ScaleObservation[]) {
+    const zero = {mean: 0, sigma: 0};
+    this.filter = new KalmanFilter([
+      {mean: computePriorScale('running', heightCm), sigma: RUNNING_SCALE_SIGMA},
+      {mean: computePriorScale('walking', heightCm), sigma: WALKING_SCALE_SIGMA},
+      {mean: 0, sigma: CONTACT_SLOPE_SIGMA},
+      {mean: 0, sigma: CADENCE_SLOPE_SIGMA},
+      zero,
+      zero,
+      zero,
+      zero,
+    ]);
+    for (const observation of observations) {
+      this.addObservation(observation);
+      this.filter.addVariance(SCALE_BY_GAIT[observation.gait], RUN_TO_RUN_SIGMA ** 2);
+    }
+    this.filter.addVariance(TERRAIN, TERRAIN_SIGMA ** 2);
+  }
+
+  /** Moves the scale to `observation`, whatever was known before. */
+  overrideScale(observation: ScaleObservation): void {
+    this.filter.addVariance(SCALE_BY_GAIT[observation.gait], SCALE_RANGE.max ** 2);
+    this.addObservation(observation);
+    this.filter.addVariance(SCALE_BY_GAIT[observation.gait], RUN_TO_RUN_SIGMA ** 2);
+  }
+
+  getSpeedMps(reading: GaitReading): number {
+    const scale = this.filter.getMean(getScaleWeights(reading, 1));
+    return reading.modelSpeedMps * clampValue(scale, SCALE_RANGE.min, SCALE_RANGE.max);
+  }
+
+  /** The prediction step: the runner moved for `durationS`, and `stepM` was added to the distance. */
+  addSteps(reading: GaitReading, durationS: number, stepM: number, noise: GpsNoise): void {
+    const {filter} = this;
+    const trueDistanceWeights = getScaleWeights(reading, reading.modelSpeedMps * durationS);
+    const stepSigma = reading.gait === 'running' ? RUNNING_STEP_SIGMA : WALKING_STEP_SIGMA;
+    filter.assignState(PENDING_M, [[PENDING_M, 1], ...trueDistanceWeights]);
+    filter.shiftMean(PENDING_M, -stepM);
+    filter.addVariance(PENDING_M, (stepSigma * stepM) ** 2);
+    filter.addVariance(SCALE_BY_GAIT[reading.gait], SCALE_DRIFT_PER_ROOT_S ** 2 * durationS);
+    filter.decayState(
+      TERRAIN,
+      Math.exp(-durationS / TERRAIN_CORRELATION_TIME_S),
+      TERRAIN_SIGMA ** 2,
+    );
+    filter.decayState(GPS_ERROR_M, noise.getCorrelation(durationS), noise.getVarianceM2());
+  }
+
+  /** Opens a path whose GPS error is unrelated to that of earlier paths. */
+  startPath(noise: GpsNoise): void {
+    this.filter.decayState(GPS_ERROR_M, 0, noise.getVarianceM2());
+    this.markPathStart();
+  }
+
+  /** The update step: GPS measured the open path `excessM` longer than the steps. Opens the next. */
+  closePath(excessM: number, noise: GpsNoise): void {
+    const weights: StateWeights = [
+      [PENDING_M, 1],
+      [GPS_ERROR_M, 1],
+      [PATH_OFFSET_M, -1],
+    ];
+    this.filter.addMeasurement(weights, excessM, PATH_ERROR_S * noise.diffusionM2PerS);
+    this.markPathStart();
+  }
+
+  /** Returns the part of the pending distance to add to a second of `stepM`. It may be negative. */
+  takeCorrectionM(stepM: number, noise: GpsNoise): number {
+    const pendingM = this.filter.getMean([[PENDING_M, 1]]);
+    const deadbandM = CORRECTION_DEADBAND_SIGMA_COUNT * Math.sqrt(noise.getVarianceM2());
+    const significantM = pendingM - clampValue(pendingM, -deadbandM, deadbandM);
+    const timeConstantS = 1 + CORRECTION_TIME_S * noise.diffusionM2PerS;
+    const maxM = stepM * Math.min(MAX_CORRECTION_SHARE, CORRECTION_SHARE / noise.diffusionM2PerS);
+    const correctionM = clampValue(significantM / timeConstantS, -maxM, maxM);
+    this.filter.shiftMean(PENDING_M, -correctionM);
+    this.filter.shiftMean(PATH_OFFSET_M, -correctionM);
+    return correctionM;
+  }
+
+  private addObservation(observation: ScaleObservation): void {
+    const weights = getScaleWeights(observation, 1);
+    this.filter.addMeasurement(weights, observation.scale, observation.sigma ** 2);
+  }
+
+  private markPathStart(): void {
+    this.filter.assignState(PATH_OFFSET_M, [
+      [PENDING_M, 1],
+      [GPS_ERROR_M, 1],
+    ]);
+  }
+}
+
+/** Returns the combination of states that equals the scale at `reading`, times `factor`. */
+function getScaleWeights(reading: GaitReading | ScaleObservation, factor: number): StateWeights {
+  return [
+    [SCALE_BY_GAIT[reading.gait], factor],
+    [CONTACT_SLOPE, factor * reading.contactTerm],
+    [CADENCE_SLOPE, factor * reading.cadenceTerm],
+    [TERRAIN, factor],
+  ];
+}
