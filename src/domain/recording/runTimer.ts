@@ -20,6 +20,10 @@ export class RunTimer {
     return this.isRunning;
   }
 
+  getState(): 'recording' | 'paused' {
+    return this.isRunning ? 'recording' : 'paused';
+  }
+
   getRecordedMs(): number {
     return this.recordedMs;
   }

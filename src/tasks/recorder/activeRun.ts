@@ -52,7 +52,7 @@ export class ActiveRun {
   private needsPublication = true;
 
   constructor(private readonly options: ActiveRunOptions) {
-    const {id, startedAt, plan, sampler, recoveredPauses, clock} = options;
+    const {id, startedAt, plan, sampler, recoveredPauses, clock, library} = options;
     this.id = id;
     this.plan = plan;
     this.isRecovered = recoveredPauses !== null;
@@ -64,8 +64,15 @@ export class ActiveRun {
       sinceStartMs: this.isRecovered ? clock.getWallTimeMs() - Date.parse(startedAt) : 0,
     });
     this.writer = new SampleWriter({
+      runId: id,
       clock,
-      writeSamples: samples => this.writeSamples(samples),
+      library,
+      getCheckpoint: () => ({
+        state: this.timer.getState(),
+        lapTimesS: sampler.getLapTimesS(),
+        pauses: this.timer.getPauses(),
+        evidence: sampler.motionTracker.getEvidence(),
+      }),
       onFailure: error => this.handleEvent(() => this.reportStorageFailure(error)),
       onRecovery: () => (this.needsPublication = true),
     });
@@ -148,7 +155,7 @@ export class ActiveRun {
 
   markLap(): void {
     this.options.sampler.markLap(this.timer.getRecordedMs());
-    this.writer.markCheckpointChanged();
+    this.writer.requestCheckpoint();
   }
 
   matchTreadmillSpeed(speedMps: number): boolean {
@@ -174,7 +181,7 @@ export class ActiveRun {
 
   private markChanged(): void {
     this.needsPublication = true;
-    this.writer.markCheckpointChanged();
+    this.writer.requestCheckpoint();
   }
 
   private closeCompleteSeconds(): void {
@@ -221,16 +228,6 @@ export class ActiveRun {
     cues.forEach(cue => this.raisedCues.push({cue, t}));
   }
 
-  private writeSamples(samples: Sample[]): Promise<void> {
-    const {library, sampler} = this.options;
-    return library.appendSamples(this.id, samples, {
-      state: this.timer.isRecording() ? 'recording' : 'paused',
-      lapTimesS: sampler.getLapTimesS(),
-      pauses: this.timer.getPauses(),
-      evidence: sampler.motionTracker.getEvidence(),
-    });
-  }
-
   private reportStorageFailure(error: unknown): void {
     this.options.errorGuard.reportError(error, 'appendSamples');
     this.needsPublication = true;
@@ -249,7 +246,7 @@ export class ActiveRun {
         startedAt,
         ...plan,
         ...sampler.getReadout(),
-        state: this.timer.isRecording() ? 'recording' : 'paused',
+        state: this.timer.getState(),
         isRecovered: this.isRecovered,
         hasStorageFault: this.writer.hasFault(),
         isLocationRevoked: this.isLocationRevoked,

@@ -79,23 +79,36 @@ test('closing the account keeps an unfinished run', async () => {
   expect(phone.getLiveRun()).toMatchObject({isRecovered: true, sample: {t: 30}});
 });
 
-/** Kills the process just before SQL statement number `statementCount`. Resolves the recorded time at that point. */
-async function recordUntilKilled(statementCount: number, durationS: number) {
-  const {clock} = phone.standIns;
-  const startMs = clock.getElapsedMs();
+/** Kills the process just before its `statementCount`th SQL statement from now. */
+function scheduleKill(statementCount: number, onKill: () => void) {
   let remainingCount = statementCount;
-  let killedAtS: number | null = null;
   phone.beforeStatement = () => {
     if (--remainingCount === 0) {
-      killedAtS = (clock.getElapsedMs() - startMs) / 1000;
+      onKill();
       phone.storage.terminateConnections();
     }
   };
+}
+
+/** Records and finishes a run, with a kill scheduled at the start or at the finish. */
+async function recordUntilKilled(random: Random) {
+  const {clock} = phone.standIns;
+  const startMs = clock.getElapsedMs();
+  const durationS = random.drawBetween(0, 12);
+  let phase = 'recording';
+  let kill = {phase: 'afterFinish', recordedS: durationS};
+  const onKill = () => (kill = {phase, recordedS: (clock.getElapsedMs() - startMs) / 1000});
+  const isKilledEarly = random.drawBetween(0, 1) < 0.5;
+  if (isKilledEarly) {
+    scheduleKill(Math.ceil(random.drawBetween(0, durationS + 4)), onKill);
+  }
   await phone.advanceSeconds(durationS);
-  const isKilledBeforeFinish = killedAtS !== null;
+  phase = 'finish';
+  if (!isKilledEarly) {
+    scheduleKill(Math.ceil(random.drawBetween(0, 40)), onKill);
+  }
   await phone.account.recorder.finish().catch(() => {});
-  const phase = killedAtS === null ? 'afterFinish' : isKilledBeforeFinish ? 'recording' : 'finish';
-  return {phase, recordedS: killedAtS ?? durationS};
+  return kill;
 }
 
 test('killed at 200 random points, every relaunch holds the run once and loses at most 2 s', async () => {
@@ -104,10 +117,7 @@ test('killed at 200 random points, every relaunch holds the run once and loses a
   for (let index = 0; index < 200; index++) {
     await phone.startRun({type: index % 2 === 0 ? 'indoor' : 'outdoor'});
     const runId = phone.getLiveRun()!.id;
-    const {phase, recordedS} = await recordUntilKilled(
-      Math.ceil(random.drawBetween(0, 60)),
-      random.drawBetween(0, 8),
-    );
+    const {phase, recordedS} = await recordUntilKilled(random);
     phases.add(phase);
     await phone.relaunch(120);
 

@@ -1,12 +1,21 @@
+import type {RunCheckpoint} from '../../database/repositories/recordings';
 import type {Sample} from '../../domain/model/sample';
 import type {Clock} from '../../services/clock';
+import type {RunLibrary} from '../library/runLibrary';
 
 const RETRY_INTERVAL_MS = 5000;
 
+/**
+ * A checkpoint costs several statements, and a lone sample costs one. Between commands only the
+ * calibration evidence changes, and losing its last seconds to a crash is harmless.
+ */
+const CHECKPOINT_INTERVAL_S = 10;
+
 interface SampleWriterOptions {
+  runId: string;
   clock: Clock;
-  /** Stores `samples` with the run's current checkpoint, atomically. */
-  writeSamples(samples: Sample[]): Promise<void>;
+  library: RunLibrary;
+  getCheckpoint(): RunCheckpoint;
   onFailure(error: unknown): void;
   onRecovery(): void;
 }
@@ -14,7 +23,7 @@ interface SampleWriterOptions {
 /** Writes samples as they are made, one write at a time. It keeps a sample until its write succeeds. */
 export class SampleWriter {
   private unwrittenSamples: Sample[] = [];
-  private isDirty = false;
+  private isCheckpointDue = false;
   private activeWrite: Promise<void> | null = null;
   private failedAtMs: number | null = null;
 
@@ -26,48 +35,59 @@ export class SampleWriter {
 
   addSample(sample: Sample): void {
     this.unwrittenSamples.push(sample);
-    this.isDirty = true;
+    this.isCheckpointDue ||= sample.t % CHECKPOINT_INTERVAL_S === 0;
   }
 
-  markCheckpointChanged(): void {
-    this.isDirty = true;
+  requestCheckpoint(): void {
+    this.isCheckpointDue = true;
   }
 
   /** Starts a write if one is needed, unless one failed under 5 s ago. */
   advanceClock(): void {
-    const isRetryDue =
+    if (this.activeWrite !== null || !this.isDirty()) {
+      return;
+    }
+    if (
       this.failedAtMs === null ||
-      this.options.clock.getMonotonicTimeMs() - this.failedAtMs >= RETRY_INTERVAL_MS;
-    if (this.isDirty && this.activeWrite === null && isRetryDue) {
+      this.options.clock.getMonotonicTimeMs() - this.failedAtMs >= RETRY_INTERVAL_MS
+    ) {
       // `onFailure` receives the error.
       this.flush().catch(() => {});
     }
   }
 
   /** Resolves once everything is stored. Rejects when a write fails. */
-  flush(): Promise<void> {
-    this.activeWrite ??= this.writeWhileDirty().finally(() => (this.activeWrite = null));
-    return this.activeWrite.then(() => (this.isDirty ? this.flush() : undefined));
+  async flush(): Promise<void> {
+    while (this.activeWrite !== null || this.isDirty()) {
+      this.activeWrite ??= this.writeBatch().finally(() => (this.activeWrite = null));
+      await this.activeWrite;
+    }
   }
 
-  private async writeWhileDirty(): Promise<void> {
-    while (this.isDirty) {
-      const samples = this.unwrittenSamples;
-      this.unwrittenSamples = [];
-      this.isDirty = false;
-      try {
-        await this.options.writeSamples(samples);
-      } catch (error) {
-        this.unwrittenSamples = samples.concat(this.unwrittenSamples);
-        this.isDirty = true;
-        this.failedAtMs = this.options.clock.getMonotonicTimeMs();
-        this.options.onFailure(error);
-        throw error;
-      }
-      if (this.hasFault()) {
-        this.failedAtMs = null;
-        this.options.onRecovery();
-      }
+  private isDirty(): boolean {
+    return this.unwrittenSamples.length > 0 || this.isCheckpointDue;
+  }
+
+  private async writeBatch(): Promise<void> {
+    const {runId, clock, library, getCheckpoint, onFailure, onRecovery} = this.options;
+    const samples = this.unwrittenSamples;
+    const isLoneSample = samples.length === 1 && !this.isCheckpointDue;
+    this.unwrittenSamples = [];
+    this.isCheckpointDue = false;
+    try {
+      await (isLoneSample
+        ? library.appendSample(runId, samples[0])
+        : library.appendSamples(runId, samples, getCheckpoint()));
+    } catch (error) {
+      this.unwrittenSamples = samples.concat(this.unwrittenSamples);
+      this.isCheckpointDue = true;
+      this.failedAtMs = clock.getMonotonicTimeMs();
+      onFailure(error);
+      throw error;
+    }
+    if (this.hasFault()) {
+      this.failedAtMs = null;
+      onRecovery();
     }
   }
 }
