@@ -1,15 +1,36 @@
 import * as z from 'zod';
+import type {Range} from '../../src/domain/input/numbers';
+import {
+  HEIGHT_RANGE_CM,
+  MAX_HR_RANGE_BPM,
+  WEIGHT_RANGE_KG,
+} from '../../src/domain/input/profileInput';
 
 const positiveNumber = z.number().positive();
 const device = z.enum(['insoleLeft', 'insoleRight', 'hrStrap']);
 const elapsedMs = z.number().nonnegative();
 
+const createRangeSchema = ({min, max}: Range) => z.number().min(min).max(max);
+
+/** Also accepts a space for the T, no seconds, and an offset with no colon. */
+export function normalizeIsoTime(text: string): string {
+  return text
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 const headerSchema = z.object({
   version: z.literal(1),
-  startedAt: z.iso.datetime({
-    offset: true,
-    error: 'expected a time with its UTC offset, such as 2027-01-24T07:12:00+01:00',
-  }),
+  startedAt: z
+    .string()
+    .overwrite(normalizeIsoTime)
+    .pipe(
+      z.iso.datetime({
+        offset: true,
+        error: 'expected a time with its UTC offset, such as 2027-01-24T07:12:00+01:00',
+      }),
+    ),
   runType: z.enum(['outdoor', 'indoor']),
   paceTarget: z
     .union(
@@ -24,10 +45,10 @@ const headerSchema = z.object({
     )
     .nullable(),
   profile: z.object({
-    heightCm: positiveNumber,
-    weightKg: positiveNumber,
+    heightCm: createRangeSchema(HEIGHT_RANGE_CM),
+    weightKg: createRangeSchema(WEIGHT_RANGE_KG),
     birthYear: z.int(),
-    maxHr: positiveNumber.nullable().default(null),
+    maxHr: createRangeSchema(MAX_HR_RANGE_BPM).nullable().default(null),
     units: z.enum(['km', 'mi']),
   }),
 });

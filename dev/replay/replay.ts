@@ -23,7 +23,7 @@ interface ReplayCue extends Cue {
   channels: CueChannelName[];
 }
 
-interface ReplayRun extends Omit<RunSummary, 'charts'> {
+interface ReplayRun extends RunSummary {
   samples: Array<Sample & {runId: string}>;
   cues: ReplayCue[];
 }
@@ -113,9 +113,8 @@ export class Replay {
     for (const [runId, cues] of this.cuesByRunId) {
       const summary = await library.getRunSummary(runId, this.units);
       if (summary !== null) {
-        const {charts: _charts, ...fields} = summary;
         const samples = (await library.listSamples(runId)).map(sample => ({runId, ...sample}));
-        runs.push({...fields, samples, cues: cues.map(sortChannels)});
+        runs.push({...summary, samples, cues: cues.map(sortChannels)});
       }
     }
     runs.sort(

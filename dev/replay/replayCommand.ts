@@ -3,7 +3,12 @@ import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import initSqlJs from 'sql.js';
 import * as z from 'zod';
-import {getErrorMessage, parseRecording, RecordingError} from '../recording/recordingFormat';
+import {
+  getErrorMessage,
+  normalizeIsoTime,
+  parseRecording,
+  RecordingError,
+} from '../recording/recordingFormat';
 import {createMemoryStorage} from '../standIns/sqliteInMemory';
 import {Replay, type ReplayOutput} from './replay';
 
@@ -13,7 +18,7 @@ const localTimeSchema = z.union([z.iso.datetime({offset: true, local: true}), z.
 
 /** `now` is a local time, so its date is the local date whatever its offset. */
 function parseLocalDate(now: string): string {
-  if (!localTimeSchema.safeParse(now).success) {
+  if (!localTimeSchema.safeParse(normalizeIsoTime(now)).success) {
     throw new Error(
       `--now must be an ISO 8601 time such as 2027-01-24T19:00:00+01:00, received ${now}`,
     );
