@@ -1,19 +1,10 @@
-import {AppState, NativeModules, Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
+import {mockNotifeeModule} from '../../dev/testing/mockNotifeeModule';
 import WakeLock from './specs/NativeWakeLock';
 
 jest.mock('./specs/NativeWakeLock', () => ({acquire: jest.fn(), release: jest.fn()}));
 
-// Notifee's JavaScript is real, so it validates every notification.
-const nativeModule = {
-  ANDROID_API_LEVEL: 34,
-  addListener: () => {},
-  removeListeners: () => {},
-  createChannel: jest.fn(async () => {}),
-  displayNotification: jest.fn(async () => {}),
-  stopForegroundService: jest.fn(async () => {}),
-};
-NativeModules.NotifeeApiModule = nativeModule;
-Platform.OS = 'android';
+const nativeModule = mockNotifeeModule();
 const {default: notifee, EventType} = require('@notifee/react-native');
 const {createBackgroundSession} = require('./backgroundSession');
 

@@ -1,16 +1,6 @@
-import {NativeModules, Platform} from 'react-native';
+import {mockNotifeeModule} from '../../../dev/testing/mockNotifeeModule';
 
-// Notifee's JavaScript is real, so it validates every notification.
-const nativeModule = {
-  ANDROID_API_LEVEL: 34,
-  addListener: () => {},
-  removeListeners: () => {},
-  createChannel: jest.fn(async () => {}),
-  displayNotification: jest.fn(async () => {}),
-  cancelAllNotificationsWithIds: jest.fn(async () => {}),
-};
-NativeModules.NotifeeApiModule = nativeModule;
-Platform.OS = 'android';
+const nativeModule = mockNotifeeModule();
 const {createWatchChannel} = require('./watchChannel');
 
 const CUE = {title: 'Too slow', detail: 'Quicken your steps to 170'};
