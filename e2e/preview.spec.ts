@@ -1,3 +1,4 @@
+import {createUniqueEmail} from './support/appDriver';
 import {expect, test} from './support/fixtures';
 import {startRun} from './support/runActions';
 import {createAccount, getVisibleText} from './support/steps';
@@ -40,6 +41,16 @@ test('a scenario leaves a real sign-in and its data untouched', async ({app, pag
   await expect(getVisibleText(page, 'No runs yet')).toBeVisible();
   await app.openTab('Settings');
   await expect(getVisibleText(page, email)).toBeVisible();
+});
+
+test('with the network switched off, a request does not reach the server', async ({app, page}) => {
+  await app.open(null, {isOnline: false});
+
+  await page.getByRole('textbox', {name: 'Email'}).fill(createUniqueEmail());
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('textbox', {name: 'Sign-in code'})).toBeHidden();
 });
 
 test.describe('in a wide window', () => {

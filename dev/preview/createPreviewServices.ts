@@ -7,6 +7,7 @@ import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {VirtualClock} from '../standIns/virtualClock';
 import {fetchBackendConfig} from './backendConfig';
 import {createBrowserFileDialogs} from './browser/fileDialogs';
+import {failRequestsWhile} from './browser/offlineRequests';
 import {PersistentDatabases} from './browser/persistentDatabases';
 import {SvgGradient} from './browser/SvgGradient';
 import type {Launch} from './launch';
@@ -43,6 +44,7 @@ export async function createPreviewServices(launch: Launch): Promise<PreviewServ
   const utcOffsetMinutes = -new Date(wallTimeMs).getTimezoneOffset();
   const standIns = createStandIns(new VirtualClock({wallTimeMs, utcOffsetMinutes}));
   const simulator = new Simulator(standIns, settings);
+  failRequestsWhile(() => !simulator.getSettings().isOnline);
   const databases = new PersistentDatabases(sqlJs, scope);
   const services: Services = {
     ...standIns,

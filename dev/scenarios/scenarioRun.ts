@@ -3,10 +3,11 @@ import type {RunSegment} from '../simulator/runPlan';
 import type {RunningForm} from '../simulator/runningForm';
 
 /**
- * `steady`: one pace. `rolling`: a warm-up, then a pace that follows hills. `intervals`: fast and
- * slow parts, each a lap. `city`: traffic lights and a stretch without GPS.
+ * `steady`: one pace. `tempo`: one pace, but for a slow start and a hill. `rolling`: a pace that
+ * follows hills. `intervals`: fast and slow parts, each a lap. `city`: traffic lights, and a
+ * stretch without GPS.
  */
-type Workout = 'steady' | 'rolling' | 'intervals' | 'city';
+type Workout = 'steady' | 'tempo' | 'rolling' | 'intervals' | 'city';
 
 export interface ScenarioRun {
   daysAgo: number;
@@ -27,6 +28,12 @@ export interface ScenarioRun {
 /** The share of the distance, and the pace as a multiple of the run's, of each part. */
 const PARTS_BY_WORKOUT: Record<Workout, Array<[share: number, paceFactor: number]>> = {
   steady: [[1, 1]],
+  tempo: [
+    [0.08, 1.05],
+    [0.4, 0.99],
+    [0.1, 1.045],
+    [0.42, 0.985],
+  ],
   rolling: [
     [0.1, 1.07],
     [0.2, 1],
@@ -63,7 +70,7 @@ export function listSegments(run: ScenarioRun): RunSegment[] {
     const segment: RunSegment = {
       durationS: Math.round(share * run.distanceKm * paceSPerKm),
       paceSPerKm,
-      paceDriftPct: workout === 'steady' ? 1 : 1.8,
+      paceDriftPct: workout === 'steady' || workout === 'tempo' ? 1 : 1.8,
       heartRateBpm: run.hasHeartRate ? 'auto' : null,
       gpsQuality: workout === 'city' && index === UNDERPASS_PART_INDEX ? 'none' : 'good',
       form,

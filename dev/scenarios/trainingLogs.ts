@@ -72,6 +72,7 @@ export function createTwelveWeeks(): ScenarioRun[] {
       weeksAgo % 2 === 0
         ? {
             title: 'Tempo run',
+            workout: 'tempo',
             goal: createPaceGoal(targetPaceS),
             // Every other tempo run misses its target.
             paceSPerKm: targetPaceS * (weeksAgo % 4 === 0 ? 1.005 : 1.05),

@@ -1,4 +1,3 @@
-/* eslint-env browser */
 /* global CanvasKitInit */
 
 const PANEL_MIN_WIDTH_PX = 860;
