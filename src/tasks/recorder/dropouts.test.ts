@@ -1,0 +1,186 @@
+import {encodeHeartRate, encodeStepFrame} from '../../../dev/recording/encodeFrames';
+import {TestPhone} from '../../../dev/testing/testPhone';
+
+import {INSOLE_BY_FOOT, type Foot} from '../../domain/model/device';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.createPaired();
+});
+
+afterEach(() => {
+  expect(phone.standIns.crashReporter.reports).toEqual([]);
+});
+
+/** Each foot lands every 706 ms. `getTrackerTimeMs` maps true time to the tracker's clock. */
+async function emitSteps(
+  strideCount: number,
+  getTrackerTimeMs = (timeMs: number) => timeMs + 50_000,
+) {
+  const {clock, sensorSource} = phone.standIns;
+  for (let index = 0; index < 2 * strideCount; index++) {
+    const foot: Foot = index % 2 === 0 ? 'left' : 'right';
+    await phone.advanceSeconds(0.353);
+    const timestampMs = getTrackerTimeMs(clock.getElapsedMs());
+    const step = {
+      timestampMs,
+      contactMs: 250,
+      footStrike: 'mid',
+      pronationDeg: 6,
+      batteryPct: 80,
+    } as const;
+    sensorSource.emitNotification(INSOLE_BY_FOOT[foot], encodeStepFrame(step));
+  }
+}
+
+function getSample() {
+  return phone.getLiveRun()!.sample!;
+}
+
+describe('insoles', () => {
+  test('one insole gives 170 spm, the same pace and no balance', async () => {
+    await phone.startRun();
+    await emitSteps(40);
+    const expectedPaceSPerKm = getSample().paceSPerKm!;
+    phone.standIns.sensorSource.setInRange('insoleLeft', false);
+    await emitSteps(40);
+    expect(getSample().cadenceSpm).toBeCloseTo(170, 0);
+    expect(getSample().paceSPerKm).toBeCloseTo(expectedPaceSPerKm, 0);
+    expect(getSample().balanceLeftPct).toBeNull();
+  });
+
+  test('a drop-out is announced once, and so is the return', async () => {
+    phone.startRunner();
+    await phone.startRun();
+    await phone.advanceSeconds(10);
+    phone.standIns.sensorSource.setInRange('insoleLeft', false);
+    await phone.advanceSeconds(40);
+    phone.standIns.sensorSource.setInRange('insoleLeft', true);
+    await phone.advanceSeconds(20);
+    expect(phone.listSpokenCodes()).toEqual(['insoleDisconnected', 'insoleReconnected']);
+    expect(getSample().balanceLeftPct).not.toBeNull();
+  });
+
+  test('a drop-out that begins and ends within a pause is not announced', async () => {
+    await phone.startRun();
+    phone.account.recorder.pause();
+    phone.standIns.sensorSource.setInRange('insoleLeft', false);
+    await phone.advanceSeconds(10);
+    phone.standIns.sensorSource.setInRange('insoleLeft', true);
+    await phone.advanceSeconds(10);
+    phone.account.recorder.resume();
+    await phone.advanceSeconds(10);
+    expect(phone.listSpokenCodes()).toEqual([]);
+  });
+
+  test('a drop-out that outlasts a pause is announced on resume', async () => {
+    await phone.startRun();
+    phone.account.recorder.pause();
+    phone.standIns.sensorSource.setInRange('insoleLeft', false);
+    phone.account.recorder.resume();
+    await phone.advanceSeconds(1);
+    expect(phone.listSpokenCodes()).toEqual(['insoleDisconnected']);
+  });
+
+  test('with Bluetooth off, an indoor run keeps its time and adds no distance', async () => {
+    phone.startRunner();
+    await phone.startRun();
+    await phone.advanceSeconds(30);
+    phone.standIns.sensorSource.setBluetoothState('off');
+    await phone.advanceSeconds(2.5);
+    const {distanceM} = getSample();
+    await phone.advanceSeconds(30);
+    expect(getSample()).toMatchObject({t: 62, distanceM, cadenceSpm: null});
+  });
+
+  test('with Bluetooth off, GPS carries an outdoor run', async () => {
+    const runner = phone.startRunner();
+    await phone.startRun({type: 'outdoor'});
+    await phone.advanceSeconds(60);
+    phone.standIns.sensorSource.setBluetoothState('off');
+    await phone.advanceSeconds(120);
+    expect(Math.abs(getSample().distanceM / runner.distanceM - 1)).toBeLessThan(0.05);
+  });
+
+  test('Bluetooth off and on gives one warning for both insoles, then names each return', async () => {
+    await phone.account.devices.forget('hrStrap');
+    await phone.startRun();
+    phone.standIns.sensorSource.setBluetoothState('off');
+    await phone.advanceSeconds(20);
+    phone.standIns.sensorSource.setBluetoothState('on');
+    await phone.advanceSeconds(20);
+    const spokenCues = phone.standIns.cueLog.entries.filter(entry => entry.channel === 'speech');
+    expect(spokenCues.map(entry => entry.cue.title)).toEqual([
+      'Both insoles disconnected',
+      'Left insole reconnected',
+      'Right insole reconnected',
+    ]);
+  });
+
+  test('a tracker restart disturbs neither the duration nor the cadence', async () => {
+    await phone.startRun();
+    await emitSteps(50);
+    await emitSteps(50, timeMs => timeMs - 35_000);
+    const {run, samples} = await phone.finishRun();
+    expect(run.durationS).toBe(70);
+    samples.slice(10).forEach(sample => expect(sample.cadenceSpm).toBeCloseTo(170, 0));
+  });
+
+  test('a low battery is announced once per run', async () => {
+    const runner = phone.startRunner({leftBatteryPct: 11, rightBatteryPct: 11});
+    await phone.startRun();
+    await phone.advanceSeconds(10);
+    expect(phone.listSpokenCodes()).toEqual([]);
+    runner.updateControls({leftBatteryPct: 10, rightBatteryPct: 9});
+    await phone.advanceSeconds(30);
+    await phone.finishRun();
+    await phone.startRun();
+    await phone.advanceSeconds(30);
+    expect(phone.listSpokenCodes()).toEqual(['batteryLow', 'batteryLow']);
+  });
+});
+
+describe('heart-rate strap', () => {
+  test('readings of 0 are null, and cause no cue or reconnection', async () => {
+    await phone.startRun();
+    for (const bpm of [150, 0, 0, 152]) {
+      await phone.advanceSeconds(1);
+      phone.standIns.sensorSource.emitNotification('hrStrap', encodeHeartRate(bpm));
+    }
+    const {samples, heartRate} = await phone.finishRun();
+    expect(samples.map(sample => sample.hr)).toEqual([150, null, null, 152]);
+    expect(heartRate?.averageBpm).toBe(151);
+    expect(phone.listSpokenCodes()).toEqual([]);
+    expect(phone.standIns.sensorSource.attemptCounts.hrStrap).toBe(1);
+  });
+
+  test('heart rate is null while the strap is out of range, then resumes', async () => {
+    phone.startRunner({heartRateBpm: 90});
+    await phone.startRun();
+    await phone.advanceSeconds(20);
+    phone.standIns.sensorSource.setInRange('hrStrap', false);
+    await phone.advanceSeconds(30);
+    phone.standIns.sensorSource.setInRange('hrStrap', true);
+    await phone.advanceSeconds(10);
+    const {samples} = await phone.finishRun();
+    expect(samples.slice(20, 50).filter(sample => sample.hr !== null)).toEqual([]);
+    expect(samples[59].hr).toBe(90);
+    expect(phone.listSpokenCodes()).toEqual(['strapDisconnected', 'strapReconnected']);
+  });
+
+  test('a connected strap that goes silent is null within 5 s', async () => {
+    await phone.startRun();
+    await phone.advanceSeconds(1);
+    phone.standIns.sensorSource.emitNotification('hrStrap', encodeHeartRate(150));
+    await phone.advanceSeconds(5.5);
+    expect(getSample().hr).toBeNull();
+  });
+
+  test('a paired strap that was left at home causes no warning', async () => {
+    phone.standIns.sensorSource.setInRange('hrStrap', false);
+    await phone.startRun();
+    await phone.advanceSeconds(30);
+    expect(phone.listSpokenCodes()).toEqual([]);
+  });
+});
