@@ -3,7 +3,7 @@ import type {PickedFile, TemporaryFiles} from '../../src/services/files';
 import type {DatabaseFiles, SqlConnection, SqlResult, SqlValue} from '../../src/services/storage';
 import {createMemoryTemporaryFiles} from './sqliteTemporaryFiles';
 
-export interface SnapshotHooks {
+interface SnapshotHooks {
   /** Supplies the initial content of `fileName`, the first time that it is opened. */
   loadSnapshot(fileName: string): Promise<Uint8Array | null>;
   /** Fires after each committed write to `fileName`, and after its removal. */

@@ -1,7 +1,7 @@
 import type {FootSample, Sample} from '../../src/domain/model/sample';
 
 /** `speedMps` 0 is standing. The other fields override the defaults in each sample. */
-export type SteadySegment = {durationS: number; speedMps: number} & Partial<Sample>;
+type SteadySegment = {durationS: number; speedMps: number} & Partial<Sample>;
 
 const CADENCE_SPM = 170;
 

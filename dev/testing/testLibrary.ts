@@ -5,7 +5,7 @@ import {createDiskStorage, type DiskStorage} from '../standIns/sqliteOnDisk';
 import type {RunLibrary} from '../../src/tasks/library/runLibrary';
 import {openLibraryWithUser} from './storedRuns';
 
-export interface TestLibrary {
+interface TestLibrary {
   library: RunLibrary;
   storage: DiskStorage;
   directory: string;

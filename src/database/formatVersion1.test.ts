@@ -3,7 +3,6 @@ import {join} from 'node:path';
 import NativeDatabase from 'better-sqlite3';
 import {LIBRARY_FILE_NAME, TEST_USER} from '../../dev/testing/storedRuns';
 import {createTestDirectory, openTestLibrary} from '../../dev/testing/testLibrary';
-import {computeCalibration} from '../domain/distance/calibration';
 
 function createVersion1Directory() {
   const directory = createTestDirectory();
@@ -72,7 +71,11 @@ test('it keeps a treadmill correction', async () => {
 });
 
 test('it keeps the calibration', async () => {
-  expect(await (await openVersion1Library()).getCalibration()).not.toEqual(computeCalibration([]));
+  const {observations} = await (await openVersion1Library()).getCalibration();
+  expect(observations).toMatchObject([
+    {gait: 'running', scale: expect.closeTo(1.02)},
+    {gait: 'running', scale: expect.closeTo(1.1)},
+  ]);
 });
 
 test('it keeps an unfinished run', async () => {

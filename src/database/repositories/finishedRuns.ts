@@ -8,7 +8,7 @@ import {RUN_COLUMNS} from './runs';
 // length of the history.
 
 /** Both ends are inclusive local dates. */
-export interface DateRange {
+interface DateRange {
   fromDate: string;
   toDate: string;
 }

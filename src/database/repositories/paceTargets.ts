@@ -2,7 +2,7 @@ import type {PaceResult} from '../../domain/coaching/paceResult';
 import type {PaceGoal} from '../../domain/model/run';
 import type {Database} from '../schema';
 
-export interface StoredPaceTarget {
+interface StoredPaceTarget {
   id: string;
   goal: PaceGoal;
   /** Null until the run is finished. */

@@ -1,4 +1,4 @@
-import {CompiledQuery} from 'kysely';
+import {CompiledQuery, sql} from 'kysely';
 import {createEmptyEvidence, type CalibrationEvidence} from '../../domain/distance/evidence';
 import type {FormTargets, RunPause} from '../../domain/model/run';
 import type {Database} from '../schema';
@@ -77,7 +77,10 @@ export async function saveCheckpoint(
   return runKey;
 }
 
-/** Returns the evidence of the newest `limit` finished runs, newest first. */
+/**
+ * Returns the newest `limit` finished runs with a corrected or measured distance, newest first.
+ * Other runs are left out, so that a winter on the treadmill does not displace the calibration.
+ */
 export async function listCalibrationEvidence(
   database: Database,
   limit: number,
@@ -85,6 +88,11 @@ export async function listCalibrationEvidence(
   const rows = await selectNewestRuns(database)
     .innerJoin('recordings', 'recordings.runKey', 'runs.runKey')
     .select(['evidenceJson', 'recordedDistanceM', 'correctedDistanceM'])
+    .where(
+      sql<boolean>`(correctedDistanceM IS NOT NULL
+        OR evidenceJson ->> '$.measured.running.modelM' > 0
+        OR evidenceJson ->> '$.measured.walking.modelM' > 0)`,
+    )
     .limit(limit)
     .execute();
   return rows.map(({evidenceJson, recordedDistanceM, correctedDistanceM}) => ({

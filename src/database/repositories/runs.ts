@@ -23,7 +23,7 @@ export const RUN_COLUMNS = [
 ] as const satisfies ReadonlyArray<keyof Run>;
 
 /** A run with the columns that only storage needs. */
-export interface StoredRun {
+interface StoredRun {
   runKey: number;
   run: Run;
   recordedDistanceM: number;

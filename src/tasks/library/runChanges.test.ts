@@ -4,6 +4,7 @@ import {generateSamples} from '../../../dev/simulator/generateSamples';
 import {buildSteadySamples} from '../../../dev/testing/steadySamples';
 import {LIBRARY_FILE_NAME, storeFinishedRun} from '../../../dev/testing/storedRuns';
 import {openTestLibrary} from '../../../dev/testing/testLibrary';
+import {CALIBRATION_RUN_COUNT} from '../../domain/distance/calibration';
 
 /** 4 km at 4:10/km, against a target of 3:20/km. */
 const TREADMILL_RUN = {
@@ -83,6 +84,16 @@ describe('treadmill correction', () => {
     expect(await library.getCalibration()).toEqual(initialCalibration);
   });
 });
+
+test('uncorrected treadmill runs do not displace the calibration from an outdoor run', async () => {
+  const segments = [{durationS: 600}];
+  const recorded = generateSamples({seed: 1, heightCm: 175, runType: 'outdoor', segments});
+  const {library} = await openWithRun({...recorded, type: 'outdoor', daysAgo: 9999});
+  for (let index = 0; index < CALIBRATION_RUN_COUNT; index += 1) {
+    await storeFinishedRun(library, {daysAgo: 90 * index, samples: []});
+  }
+  expect((await library.getCalibration()).observations).toHaveLength(1);
+}, 30_000);
 
 test('an old run shows splits in the new units', async () => {
   const {getSummary} = await openWithRun(TREADMILL_RUN);
