@@ -5,6 +5,7 @@ import {
   findHeelStrikeAsymmetry,
   findPronationAsymmetry,
   OTHER_FOOT,
+  type Asymmetry,
 } from './asymmetry';
 import type {FootAverages, TechniqueAverages} from './averages';
 import {computeCadenceTargetSpm} from './expectedForm';
@@ -22,6 +23,8 @@ export interface Guidance {
   goal: string;
   /** What the runner's own figures show, in one sentence. */
   observation: string;
+  /** Replaces `observation` directly under `goal`, when that already names the foot. */
+  shortObservation?: string;
   /** An exercise, with its repetitions. */
   drill: string;
   /** One thing to think about while running. */
@@ -29,11 +32,11 @@ export interface Guidance {
 }
 
 export const METRIC_EXPLANATIONS: Record<TechniqueMetric, string> = {
-  cadence: 'How many steps you take each minute. Quicker steps tend to land more softly.',
-  stepLength: 'How far each step carries you, against what is typical for your height and pace.',
+  cadence: 'Steps per minute. Quicker steps tend to land more softly.',
+  stepLength: 'How far each step carries you.',
   footStrike: 'The part of your foot that meets the ground first.',
-  pronation: 'How far your foot rolls inward after it lands. Some roll is natural cushioning.',
-  balance: 'How your time on the ground is shared between your left and right foot.',
+  pronation: 'How far your foot rolls inward after it lands.',
+  balance: 'How your feet share the time on the ground.',
 };
 
 export const STRIKE_NAMES: Record<FootStrike, string> = {
@@ -67,14 +70,13 @@ function buildCadenceGuidance(averages: TechniqueAverages, rating: Rating): Guid
 }
 
 function buildStepLengthGuidance(averages: TechniqueAverages, rating: Rating): Guidance {
-  const excessPct = formatNumber(
-    averages.stepLengthPctOfExpected && averages.stepLengthPctOfExpected - 100,
-  );
+  const {stepLengthPctOfExpected} = averages;
+  const excessPct = formatNumber(stepLengthPctOfExpected && stepLengthPctOfExpected - 100);
   const isGood = rating === 'good';
   return {
     goal: 'shorten your steps',
     observation: isGood
-      ? 'You are not reaching too far for your height and pace. No change needed.'
+      ? `Your steps are ${formatNumber(stepLengthPctOfExpected)}% of the typical length for your height and pace. No change needed.`
       : `Your steps are ${excessPct}% longer than is typical for your height and pace.`,
     drill: isGood
       ? 'Add 2 × 20 high-knee skips to your warm-up.'
@@ -113,11 +115,14 @@ function buildFootStrikeGuidance(averages: TechniqueAverages, rating: Rating): G
   };
 }
 
+function describeExtraRoll({foot, difference}: Asymmetry): string {
+  return `rolls in ${formatNumber(difference, 1)}° more than your ${OTHER_FOOT[foot]}`;
+}
+
 function describePronation(averages: TechniqueAverages, rating: Rating): string {
   const asymmetry = findPronationAsymmetry(averages);
   if (asymmetry !== null) {
-    const {foot, difference} = asymmetry;
-    const comparison = `${foot} foot rolls in ${formatNumber(difference, 1)}° more than your ${OTHER_FOOT[foot]}`;
+    const comparison = `${asymmetry.foot} foot ${describeExtraRoll(asymmetry)}`;
     return rating === 'good'
       ? `Your average is fine, though your ${comparison}.`
       : `Your ${comparison}.`;
@@ -128,11 +133,13 @@ function describePronation(averages: TechniqueAverages, rating: Rating): string 
 }
 
 function buildPronationGuidance(averages: TechniqueAverages, rating: Rating): Guidance {
-  const foot = findPronationAsymmetry(averages)?.foot;
+  const asymmetry = findPronationAsymmetry(averages);
+  const foot = asymmetry?.foot;
   const side = foot ? `on your ${foot} leg` : 'on each leg';
   return {
     goal: foot ? `steady your ${foot} foot` : 'steady your feet',
     observation: describePronation(averages, rating),
+    shortObservation: asymmetry ? `It ${describeExtraRoll(asymmetry)}.` : undefined,
     drill:
       rating === 'good'
         ? `Balance for 30 seconds ${side}, a few times a week.`

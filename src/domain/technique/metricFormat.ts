@@ -21,8 +21,8 @@ export const RATED_FIELDS: Record<TechniqueMetric, keyof FormMetrics> = {
 
 export interface MetricText {
   value: string;
-  /** Empty when `value` needs no unit or contains it. */
-  unit: string;
+  /** Absent when `value` needs no unit or contains it. */
+  unit?: string;
 }
 
 /** Adds a digit when rounding would contradict the rating: 164.6 spm is fair, and 165 is good. */
@@ -37,7 +37,7 @@ function getFractionDigits(metric: TechniqueMetric, metrics: FormMetrics): numbe
 export function formatMetric(metric: TechniqueMetric, averages: TechniqueAverages): MetricText {
   const ratedValue = averages[RATED_FIELDS[metric]];
   if (ratedValue === null) {
-    return {value: MISSING_VALUE, unit: ''};
+    return {value: MISSING_VALUE};
   }
   const digits = getFractionDigits(metric, averages);
   const value = formatNumber(ratedValue, digits);
@@ -49,8 +49,8 @@ export function formatMetric(metric: TechniqueMetric, averages: TechniqueAverage
     case 'footStrike':
       return {value: `${value}%`, unit: 'heel'};
     case 'pronation':
-      return {value: `${value}°`, unit: ''};
+      return {value: `${value}°`};
     case 'balance':
-      return {value: `${value} / ${formatNumber(100 - Number(value), digits)}`, unit: ''};
+      return {value: `${value} / ${formatNumber(100 - Number(value), digits)}`};
   }
 }

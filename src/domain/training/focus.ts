@@ -32,12 +32,12 @@ export function selectFormFocus({metrics}: TechniqueReport): FormFocus | null {
       runningTip: 'Stay tall and relaxed, with quick, quiet steps.',
     };
   }
-  const {goal, observation, runningTip} = guidance;
+  const {goal, observation, shortObservation, runningTip} = guidance;
   return {
     topic: 'technique',
     needsWork: true,
     title: `Focus: ${goal}`,
-    detail: observation,
+    detail: shortObservation ?? observation,
     runningTip,
   };
 }

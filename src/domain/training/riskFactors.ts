@@ -74,7 +74,7 @@ function describeMeasurement(code: FormPenaltyCode, averages: TechniqueAverages)
     case 'pronation':
       return `${value} average, above 8°`;
     case 'overstride':
-      return `Steps ${formatNumber(averages.stepLengthPctOfExpected)}% of typical, ${value} on the heel`;
+      return `Steps ${formatNumber(averages.stepLengthPctOfExpected)}% of typical, ${value} heel`;
     case 'cadence':
       return `${value} spm, under 155`;
   }

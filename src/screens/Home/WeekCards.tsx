@@ -40,11 +40,14 @@ function DayBars({days}: {days: WeekDay[]}): ReactElement {
   );
 }
 
-function describeRange(load: TrainingLoad): string {
+function describeRange(load: TrainingLoad, isNarrow: boolean): string {
   if (load.range === null) {
     return `${describeMissingRuns(load)} to go`;
   }
-  return load.status === 'buildingBaseline' ? 'Building your baseline' : 'Recommended range';
+  if (load.status === 'buildingBaseline') {
+    return 'Building your baseline';
+  }
+  return isNarrow ? 'Recommended' : 'Recommended range';
 }
 
 interface WeekCardsProps {
@@ -90,7 +93,7 @@ export function WeekCards({
             size={size}
           />
         )}
-        <Text variant={isNarrow ? 'caption' : 'detail'}>{describeRange(load)}</Text>
+        <Text variant={isNarrow ? 'caption' : 'detail'}>{describeRange(load, isNarrow)}</Text>
       </Card>
     </Row>
   );

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
@@ -7,24 +7,40 @@ import {SPACING} from '../../theme';
 
 interface InsightCardProps {
   title: string;
+  subtitle: string;
   /** A badge or secondary text at the end of the title row. */
   trailing?: ReactNode;
   children: ReactNode;
   testID?: string;
 }
 
-export function InsightCard({title, trailing, children, testID}: InsightCardProps): ReactElement {
+export function InsightCard({
+  title,
+  subtitle,
+  trailing,
+  children,
+  testID,
+}: InsightCardProps): ReactElement {
   return (
     <Card style={styles.card} testID={testID}>
-      <Row gap={SPACING.sm}>
-        <Text variant="heading" role="heading" style={styles.title}>
-          {title}
+      <View>
+        <Row gap={SPACING.sm}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          {trailing}
+        </Row>
+        <Text variant="caption" style={styles.subtitle}>
+          {subtitle}
         </Text>
-        {trailing}
-      </Row>
+      </View>
       {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({card: {gap: SPACING.sm + 2}, title: {flex: 1}});
+const styles = StyleSheet.create({
+  card: {gap: SPACING.sm + 2},
+  title: {flex: 1},
+  subtitle: {marginTop: 2},
+});

@@ -56,7 +56,10 @@ function RatioCard({load}: {load: TrainingLoad}): ReactElement | null {
     return null;
   }
   return (
-    <InsightCard title={formatLoadRatio(ratio)} trailing={<Badge {...STATUS_BADGES[status]} />}>
+    <InsightCard
+      title={formatLoadRatio(ratio)}
+      subtitle="Your load in the last 7 days, against the last 4 weeks."
+      trailing={<Badge {...STATUS_BADGES[status]} />}>
       <LabelledGauge scale={RATIO_SCALE} value={ratio} />
       <Row align="flex-start">
         <Metric
@@ -85,11 +88,9 @@ export function LoadView({insights: {load, weeks}}: {insights: Insights}): React
       <RangeCard load={load} />
       <InsightCard
         title="Weekly load"
+        subtitle="Distance times effort: faster runs count for more."
         trailing={<Text variant="detail">{formatCount(weeks.length, 'week')}</Text>}>
         <WeeklyLoadChart weeks={weeks} />
-        <Text variant="caption">
-          Load is distance weighted by effort: faster runs count for more.
-        </Text>
       </InsightCard>
       <RatioCard load={load} />
     </>

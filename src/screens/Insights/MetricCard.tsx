@@ -90,12 +90,12 @@ export function MetricCard({
   return (
     <InsightCard
       title={METRIC_NAMES[metric]}
+      subtitle={METRIC_EXPLANATIONS[metric]}
       trailing={<RatingBadge rating={rating} />}
       testID="metric-card">
       {rating === null || guidance === null ? (
         <Text variant="detail">
-          {METRIC_EXPLANATIONS[metric]} It appears after a stretch of running with both insoles
-          connected.
+          This appears after a stretch of running with both insoles connected.
         </Text>
       ) : (
         <>
@@ -108,9 +108,7 @@ export function MetricCard({
             value={getGaugeValue(metric, averages)}
           />
           <FeetComparison metric={metric} averages={averages} />
-          <Text variant="detail">
-            <Text variant="detailStrong">{guidance.observation}</Text> {METRIC_EXPLANATIONS[metric]}
-          </Text>
+          <Text variant="detailStrong">{guidance.observation}</Text>
           <AdvicePanel
             label={rating === 'good' ? 'To keep it' : 'Try this drill'}
             advice={guidance.drill}

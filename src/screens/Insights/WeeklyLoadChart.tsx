@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useFont} from 'react-native-skia';
@@ -24,11 +24,14 @@ export function WeeklyLoadChart({weeks}: {weeks: LoadWeek[]}): ReactElement {
   const {colors} = useTheme();
   const font = useFont(labelFontFile, LABEL_FONT_SIZE);
   const isMotionReduced = useReducedMotion();
+  // Victory animates only a change of data, so the bars start flat and grow once they have a size.
+  const [isMeasured, setIsMeasured] = useState(false);
+  const heightFactor = isMotionReduced || (isMeasured && font !== null) ? 1 : 0;
   const currentIndex = weeks.length - 1;
   const data = weeks.map(({load}, index) => ({
     index,
-    pastLoad: index === currentIndex ? null : load,
-    currentLoad: index === currentIndex ? load : null,
+    pastLoad: index === currentIndex ? null : heightFactor * load,
+    currentLoad: index === currentIndex ? heightFactor * load : null,
   }));
   const maxLoad = Math.max(MIN_AXIS_LOAD, ...weeks.map(({load}) => load));
   const summary = weeks.map(week => `week of ${formatWeekStart(week)}, ${formatNumber(week.load)}`);
@@ -44,6 +47,7 @@ export function WeeklyLoadChart({weeks}: {weeks: LoadWeek[]}): ReactElement {
       style={styles.chart}>
       <CartesianChart
         data={data}
+        onChartBoundsChange={({left, right}) => setIsMeasured(right > left)}
         xKey="index"
         yKeys={['pastLoad', 'currentLoad']}
         domain={{x: [-0.5, currentIndex + 0.5], y: [0, HEADROOM_FACTOR * maxLoad]}}
@@ -57,16 +61,10 @@ export function WeeklyLoadChart({weeks}: {weeks: LoadWeek[]}): ReactElement {
             .filter(index => (currentIndex - index) % 2 === 0),
           formatXLabel: index => (weeks[index] ? formatWeekStart(weeks[index]) : ''),
         }}
-        yAxis={[
-          {
-            font,
-            tickCount: 3,
-            labelColor: colors.textSecondary,
-            lineColor: colors.divider,
-            lineWidth: 1,
-          },
-        ]}>
+        yAxis={[{lineWidth: 0}]}>
         {({points, chartBounds}) =>
+          // A chart on a hidden tab has no width, and Victory keys its labels by position.
+          chartBounds.right > chartBounds.left &&
           series.map(({key, barColor, labelColor}) => (
             <Bar
               key={key}
@@ -91,4 +89,4 @@ export function WeeklyLoadChart({weeks}: {weeks: LoadWeek[]}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({chart: {height: 180}});
+const styles = StyleSheet.create({chart: {height: 168}});
