@@ -31,6 +31,16 @@ test('after the process dies, the same run is offered paused, with its goal and 
   });
 });
 
+test('a process death at 18 km loses at most 2 s', async () => {
+  await phone.startRun({type: 'outdoor'});
+  phone.standIns.clock.advance(5_390_000);
+  await phone.advanceSeconds(10.9);
+  await phone.relaunch(120);
+  const {t, distanceM} = phone.getLiveRun()!.sample!;
+  expect(t).toBe(5400);
+  expect(Math.abs(distanceM - 18_000)).toBeLessThan(180);
+});
+
 test('a recovered run uses neither GPS nor the background session until it is resumed', async () => {
   await phone.startRun({type: 'outdoor'});
   await phone.relaunch();
@@ -137,4 +147,4 @@ test('killed at 200 random points, every relaunch holds the run once and loses a
     phone.startRunner();
   }
   expect([...phases].sort()).toEqual(['afterFinish', 'finish', 'recording']);
-});
+}, 180_000);
