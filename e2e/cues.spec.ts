@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 import {CUE_CHANNEL_NAMES} from '../src/domain/model/cue';
 import type {AppDriver} from './support/appDriver';
 import {expect, test} from './support/fixtures';
-import {getButton, startRun} from './support/runActions';
+import {startRun} from './support/runActions';
+import {getButton} from './support/steps';
 
 async function openCueSettings(app: AppDriver, page: Page): Promise<void> {
   await app.openTab('Run');

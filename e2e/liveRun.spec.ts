@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {getButton, startRun} from './support/runActions';
+import {startRun} from './support/runActions';
+import {getButton} from './support/steps';
 
 test('acceptance 10: when the left insole drops, a warning plays, balance is missing and recording continues', async ({
   app,
@@ -104,7 +105,7 @@ test.describe('a run under 60 s', () => {
 
   test('is saved when the runner declines', async ({page}) => {
     await getButton(page, 'Keep run').click();
-    await expect(page.getByRole('heading', {name: /Evening run/})).toBeVisible();
+    await expect(page.getByRole('heading', {name: 'Run summary'})).toBeVisible();
   });
 });
 
@@ -119,5 +120,5 @@ test('a finish that fails on a full disk can be retried', async ({app, page}) =>
 
   await app.updateSimulator({isDiskFull: false});
   await getButton(page, 'Try again').click();
-  await expect(page.getByRole('heading', {name: /Evening run/})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Run summary'})).toBeVisible();
 });

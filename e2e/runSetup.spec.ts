@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {getButton, setUpRun, startRun, typeTarget} from './support/runActions';
+import {setUpRun, startRun, typeTarget} from './support/runActions';
+import {getButton} from './support/steps';
 
 test('acceptance 2: with one insole paired, Start is disabled and names the missing foot', async ({
   app,
@@ -29,7 +30,7 @@ test('acceptance 11: with location denied, Outdoor is disabled and an indoor run
   await app.advanceSeconds(90);
   await expect(page.getByTestId('live-distance')).toHaveText(/^0\.[23]\d$/);
   await app.holdToFinish();
-  await expect(page.getByRole('heading', {name: /Evening run/})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Run summary'})).toBeVisible();
 });
 
 test('an outdoor run without a good fix can start anyway after 60 s', async ({app, page}) => {

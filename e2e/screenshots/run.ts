@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {expect} from '../support/fixtures';
-import {getButton, setUpRun, startRun, typeTarget} from '../support/runActions';
+import {setUpRun, startRun, typeTarget} from '../support/runActions';
+import {getButton} from '../support/steps';
 import {defineScreenshot} from '../support/screenshots';
 
 function waitForText(page: Page, text: string | RegExp): Promise<void> {

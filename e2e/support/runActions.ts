@@ -1,5 +1,6 @@
-import {expect, type Locator, type Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import type {AppDriver} from './appDriver';
+import {getButton} from './steps';
 
 interface Fixtures {
   app: AppDriver;
@@ -12,10 +13,6 @@ interface RunOptions {
   targetPace?: string;
   /** Selects Pace Coach, with this distance chip and this text typed as the finish time. */
   race?: {distance: string; finishTime: string};
-}
-
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', {name, exact: true});
 }
 
 export async function typeTarget(page: Page, text: string): Promise<void> {

@@ -80,6 +80,11 @@ test('a walk break gets one cue', () => {
   ).toHaveLength(1);
 });
 
+test('speeding up after a walk break is not too slow', () => {
+  const run = startRun().runFor(200, 700, {cadenceSpm: 115}).runFor(8, 450);
+  expect(run.listCues('pace')).toEqual(['30 tooSlow']);
+});
+
 test('a pace just inside the tolerance does not repeat the cue', () => {
   expect(startRun().runFor(30, 390).runFor(300, 369).listCues('pace')).toEqual(['30 tooSlow']);
 });

@@ -5,7 +5,13 @@ import type {Sample} from '../model/sample';
 import {isRunningSample} from '../technique/totals';
 import {isDisplayablePace} from '../units/pace';
 import {createPaceCue, getPaceAdvice, PaceCueSchedule} from './paceCues';
-import {classifyPace, isBraking, PaceStatusTracker, type PaceStatus} from './paceStatus';
+import {
+  classifyPace,
+  isAccelerating,
+  isBraking,
+  PaceStatusTracker,
+  type PaceStatus,
+} from './paceStatus';
 
 /** Walking this much slower than the target is deliberate, and gets one cue. */
 const WALK_BREAK_PACE_RATIO = 1.25;
@@ -79,7 +85,7 @@ export class PaceCoach {
     return this.feedback;
   }
 
-  /** The status lags by design. A cue waits while the runner is braking, or has already corrected. */
+  /** The status lags by design. A cue waits while the runner is braking, or is already correcting. */
   private isStatusCurrent(
     status: PaceStatus,
     currentPaceSPerKm: number,
@@ -88,6 +94,7 @@ export class PaceCoach {
     const {targetPaceS, tolerancePct} = this.goal;
     return (
       !isBraking(currentPaceSPerKm, rollingPaceSPerKm) &&
+      !(status === 'tooSlow' && isAccelerating(currentPaceSPerKm, rollingPaceSPerKm)) &&
       classifyPace(currentPaceSPerKm, targetPaceS, tolerancePct) === status &&
       classifyPace(rollingPaceSPerKm, targetPaceS, tolerancePct) === status
     );

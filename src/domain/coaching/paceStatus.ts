@@ -12,8 +12,8 @@ const MIN_WINDOW_S = PACE_WINDOW_S - 1;
 /** Returning to `onTarget` needs a pace within this fraction of the tolerance. */
 const RETURN_TOLERANCE_FRACTION = 2 / 3;
 
-/** A current pace this many times the rolling pace may be braking for a stop, so it changes no status. */
-const BRAKING_PACE_RATIO = 1.08;
+/** A larger ratio between the current and the rolling pace is braking or accelerating. */
+const MAX_STEADY_PACE_RATIO = 1.08;
 
 /** A change of status must last this long, which gives the current pace time to show braking. */
 const CONFIRMATION_S = 4;
@@ -32,7 +32,11 @@ export function classifyPace(value: number, target: number, tolerancePct: number
 }
 
 export function isBraking(currentPaceSPerKm: number, rollingPaceSPerKm: number): boolean {
-  return currentPaceSPerKm > BRAKING_PACE_RATIO * rollingPaceSPerKm;
+  return currentPaceSPerKm > MAX_STEADY_PACE_RATIO * rollingPaceSPerKm;
+}
+
+export function isAccelerating(currentPaceSPerKm: number, rollingPaceSPerKm: number): boolean {
+  return rollingPaceSPerKm > MAX_STEADY_PACE_RATIO * currentPaceSPerKm;
 }
 
 /** Compares the pace of the last 30 s of moving time with a goal, with hysteresis. */
@@ -94,6 +98,7 @@ export class PaceStatusTracker {
     }
     this.rollingPaceSPerKm = paceSPerKm;
     const nextStatus = this.classifyWithHysteresis(paceSPerKm);
+    // Braking may end in a stop, so it changes no status.
     this.unconfirmedS =
       nextStatus === this.status || isBraking(currentPaceSPerKm, paceSPerKm)
         ? 0

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useEffect} from 'react';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/ListCard';
-import {Notice} from '../../components/Notice';
+import {Notice, SaveFailureNotice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionLabel} from '../../components/SectionLabel';
@@ -32,12 +32,7 @@ export function CueSettingsScreen({navigation}: RootScreenProps<'CueSettings'>):
       header={<ScreenHeader title="Cues" onBack={navigation.goBack} />}
       footer={
         <>
-          {isError && (
-            <Notice
-              title="We couldn’t save that"
-              detail="It applies until you close Instep. Free up some storage, then try again."
-            />
-          )}
+          {isError && <SaveFailureNotice />}
           {visibleCue && (
             <Notice
               tone="good"
@@ -76,8 +71,7 @@ export function CueSettingsScreen({navigation}: RootScreenProps<'CueSettings'>):
         />
       </ListCard>
       <Text variant="detail">
-        The repeat time applies to pace and technique cues. You’re always warned when an insole
-        drops out or its battery is low.
+        The interval spaces out pace and technique cues. Warnings about your insoles are always on.
       </Text>
     </Screen>
   );

@@ -12,6 +12,7 @@ import {
   HEART_RATE_ZONES,
 } from '../../domain/coaching/heartRateZones';
 import {formatNumber, MISSING_VALUE} from '../../domain/units/format';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useCurrentYear} from '../../hooks/useToday';
 import {useAccountSelector} from '../../store/hooks';
 import type {LiveRun} from '../../store/liveRunSlice';
@@ -32,9 +33,10 @@ interface TileProps {
 }
 
 function Tile({isCompact, children, ...metric}: TileProps): ReactElement {
+  const regularSize = useIsNarrowScreen() ? 32 : 36;
   return (
     <Card style={[styles.tile, isCompact && styles.compactTile]}>
-      <Metric {...metric} size={isCompact ? 24 : 36} />
+      <Metric {...metric} size={isCompact ? 24 : regularSize} />
       {children && <View style={styles.footer}>{children}</View>}
     </Card>
   );
@@ -109,12 +111,14 @@ export function GaitTiles({run, hasBothInsoles, isCompact}: GaitTilesProps): Rea
   const isStrapConnected = useAccountSelector(
     state => state.devices.byKind.hrStrap.link === 'connected',
   );
+  const isNarrow = useIsNarrowScreen();
   const {formTargets, coachStatus} = run;
   // A paused run takes no readings, and a frozen one would look live.
   const sample = run.state === 'recording' ? run.sample : null;
   const {cadenceSpm = null, stepLengthCm = null, balanceLeftPct = null, hr = null} = sample ?? {};
   const gap = isCompact ? SPACING.sm : SPACING.md;
-  const zoneText = hr !== null && coachStatus.zone !== null ? ` · Zone ${coachStatus.zone}` : '';
+  const zonePrefix = isNarrow ? 'Z' : 'Zone ';
+  const zoneText = coachStatus.zone === null ? '' : ` · ${zonePrefix}${coachStatus.zone}`;
   return (
     <>
       <Row gap={gap} align="stretch">
@@ -137,9 +141,9 @@ export function GaitTiles({run, hasBothInsoles, isCompact}: GaitTilesProps): Rea
       </Row>
       <Row gap={gap} align="stretch">
         <Tile
-          label="Balance L / R"
+          label={isNarrow ? 'Balance' : 'Balance L / R'}
           value={formatBalance(balanceLeftPct)}
-          unit="%"
+          unit={isNarrow ? 'L/R' : '%'}
           testID="live-balance"
           isCompact={isCompact}>
           {hasBothInsoles ? (

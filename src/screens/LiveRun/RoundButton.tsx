@@ -21,10 +21,11 @@ interface DiscProps {
 }
 
 export function Disc({icon, variant, size}: DiscProps): ReactElement {
-  const {colors, shadow} = useTheme();
+  const {colors, shadow, isDark} = useTheme();
+  // The dark theme has no shadow to set a surface apart from the gradient.
+  const backgroundColor = colors[isDark && variant === 'surface' ? 'track' : variant];
   return (
-    <View
-      style={[styles.disc, {width: size, height: size, backgroundColor: colors[variant]}, shadow]}>
+    <View style={[styles.disc, {width: size, height: size, backgroundColor}, shadow]}>
       <Icon name={icon} size={Math.round(0.36 * size)} color={DISC_COLORS[variant]} />
     </View>
   );

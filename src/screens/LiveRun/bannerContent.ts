@@ -21,6 +21,8 @@ import {
 import type {LiveRun} from '../../store/liveRunSlice';
 
 const LAP_DISPLAY_S = 6;
+/** After this, only the dial says that the pace is an estimate. */
+const ESTIMATE_DISPLAY_S = 180;
 
 export type BannerTone = 'quiet' | 'primary' | 'accent' | 'good' | 'fair' | 'poor';
 
@@ -137,8 +139,8 @@ function findGoalBanner({run}: BannerInputs): BannerContent | null {
   return pace && createPaceBanner(pace);
 }
 
-/** These yield to Pace Coach, since the header's badges show them too. */
-function findMinorFaultBanner({run, lostFeet}: BannerInputs): BannerContent | null {
+/** These yield to Pace Coach, since the header and the dial show them too. */
+function findAccuracyBanner({run, lostFeet}: BannerInputs): BannerContent | null {
   if (lostFeet.length > 0) {
     return createCueBanner(createInsoleLostCue(lostFeet[0]));
   }
@@ -151,6 +153,14 @@ function findMinorFaultBanner({run, lostFeet}: BannerInputs): BannerContent | nu
       icon: 'satellite-dish',
       title: 'No GPS signal',
       detail: 'Your steps measure the distance',
+    };
+  }
+  if (run.type === 'indoor' && !run.isCalibrated && (run.sample?.t ?? 0) < ESTIMATE_DISPLAY_S) {
+    return {
+      tone: 'quiet',
+      icon: 'gauge-high',
+      title: 'Match treadmill speed',
+      detail: 'Tap Match for a more exact pace',
     };
   }
   return run.coachStatus.isScaleEstablished ? null : MEASURING;
@@ -177,7 +187,7 @@ export function selectBannerContent(inputs: BannerInputs): BannerContent {
     findEventBanner(inputs) ??
     findSeriousFaultBanner(inputs) ??
     findGoalBanner(inputs) ??
-    findMinorFaultBanner(inputs) ??
+    findAccuracyBanner(inputs) ??
     createSplitBanner(inputs)
   );
 }

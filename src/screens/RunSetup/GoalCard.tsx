@@ -46,7 +46,7 @@ function Suggestion({
   const value = isDistanceGoal(suggestedGoal)
     ? formatDuration(suggestedGoal.targetTimeS)
     : formatPace(suggestedGoal.targetPaceS, units);
-  const source = `${formatDistanceWithUnit(sourceRun.distanceM, units)} on ${formatLocalDate(sourceRun.localDate, 'd MMM')}`;
+  const source = `${formatDistanceWithUnit(sourceRun.distanceM, units)} on ${formatLocalDate(sourceRun.localDate, 'd\u00A0MMM')}`;
   const basis = isDistanceGoal(goal) ? 'Based on' : 'A 5K pace, from';
   return (
     <Row gap={SPACING.sm} style={styles.suggestion}>

@@ -15,6 +15,7 @@ import {
 import {parseFinishTimeS, parsePaceSPerKm} from '../../domain/input/runInput';
 import type {PaceGoal} from '../../domain/model/run';
 import {formatDuration, formatPace} from '../../domain/units/format';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {createThemedStyles, SPACING} from '../../theme';
 
 interface GoalStepperProps {
@@ -26,6 +27,7 @@ interface GoalStepperProps {
 export function GoalStepper({goal, onChange}: GoalStepperProps): ReactElement {
   const styles = useStyles();
   const units = useUnits();
+  const isNarrow = useIsNarrowScreen();
   const [isTyping, setIsTyping] = useState(false);
   const hasDistance = isDistanceGoal(goal);
   const text = hasDistance ? formatDuration(goal.targetTimeS) : formatPace(goal.targetPaceS, units);
@@ -59,7 +61,7 @@ export function GoalStepper({goal, onChange}: GoalStepperProps): ReactElement {
         aria-label={`${title} ${text}. Edit`}
         onPress={() => setIsTyping(true)}
         style={styles.value}>
-        <Numeral size={text.length > 5 ? 42 : 54} testID="goal-value">
+        <Numeral size={text.length > (isNarrow ? 4 : 7) ? 42 : 54} testID="goal-value">
           {text}
         </Numeral>
         {!hasDistance && <Text variant="detail" maxFontSizeMultiplier={1.3}>{`/${units}`}</Text>}
