@@ -22,12 +22,23 @@ export function startCueLog(session: SessionController, hardwareLog: CueLog): Lo
     bannerCue = cue;
   }
 
+  /** With speech on too, headphones play the speech channel's utterance and get no call of their own. */
+  function logSharedUtterance(cue: Cue, channel: CueChannelName): void {
+    const isLogged = hardwareLog.entries.some(
+      entry => entry.cue === cue && entry.channel === channel,
+    );
+    if (channel === 'headphones' && !isLogged) {
+      logCue(cue, channel);
+    }
+  }
+
   hardwareLog.listeners.add(({cue, channel}) => logCue(cue, channel));
   session.subscribe(() => {
     const state = session.getState();
     if (state.status === 'ready' && state.account.store !== store) {
       store = state.account.store;
       store.subscribe(logBannerChange);
+      state.account.cues.onDelivery(logSharedUtterance);
     }
   });
   return cues;
