@@ -19,7 +19,7 @@ export class FakeConnectivity implements Connectivity {
 }
 
 export class FakePushGateway implements PushGateway {
-  registeredToken: string | null = null;
+  private registeredToken: string | null = null;
   private readonly listeners = new ListenerSet<[PushMessage]>();
 
   register(token: string): Unsubscribe {

@@ -138,7 +138,7 @@ export class FakeSensorSource implements SensorSource {
     }
   }
 
-  failScans(failure: ScanFailure): void {
+  private failScans(failure: ScanFailure): void {
     const listeners = [...this.scanListeners];
     this.scanListeners.clear();
     listeners.forEach(listener => listener.onFailure(failure));

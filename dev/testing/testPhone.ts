@@ -27,7 +27,7 @@ export const TEST_IDENTITY: AccountIdentity = {
   email: 'runner@example.com',
   authSubject: 'subject-1',
 };
-export const TEST_START_TIME = '2027-01-24T07:00:00.000Z';
+const TEST_START_TIME = '2027-01-24T07:00:00.000Z';
 
 function createPhoneStandIns(wallTimeMs: number): StandIns {
   return createStandIns(new VirtualClock({wallTimeMs, utcOffsetMinutes: 0}));

@@ -1,19 +1,14 @@
 import {combineSlices, configureStore, Tuple, type Middleware, type Store} from '@reduxjs/toolkit';
 import {cueSlice} from './cueSlice';
 import {devicesSlice} from './devicesSlice';
-import {liveRunSlice} from './liveRunSlice';
+import {reduceLiveRun} from './liveRunSlice';
 import {locationSlice} from './locationSlice';
 import {settingsSlice} from './settingsSlice';
 import {userSlice} from './userSlice';
 
-const reducer = combineSlices(
-  userSlice,
-  settingsSlice,
-  devicesSlice,
-  locationSlice,
-  liveRunSlice,
-  cueSlice,
-);
+const reducer = combineSlices(userSlice, settingsSlice, devicesSlice, locationSlice, cueSlice, {
+  liveRun: reduceLiveRun,
+});
 
 export type AccountState = ReturnType<typeof reducer>;
 export type AccountStore = Store<AccountState>;

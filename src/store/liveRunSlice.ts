@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import type {RunReadout} from '../domain/recording/runSampler';
 import type {FormTargets, PaceGoal, RunType} from '../domain/model/run';
 
@@ -16,14 +16,9 @@ export interface LiveRun extends RunReadout {
   isLocationRevoked: boolean;
 }
 
-export const liveRunSlice = createSlice({
-  name: 'liveRun',
-  initialState: null as LiveRun | null,
-  reducers: {
-    // Immer skips a frozen value. Its deep freeze would otherwise run every recorded second.
-    liveRunChanged: (_state, action: PayloadAction<LiveRun | null>) =>
-      Object.freeze(action.payload),
-  },
-});
+export const liveRunChanged = createAction<LiveRun | null>('liveRun/changed');
 
-export const {liveRunChanged} = liveRunSlice.actions;
+/** A plain reducer: the action replaces the whole state every second, and needs no Immer draft. */
+export function reduceLiveRun(state: LiveRun | null = null, action: UnknownAction): LiveRun | null {
+  return liveRunChanged.match(action) ? action.payload : state;
+}

@@ -45,7 +45,7 @@ export class ActiveRun {
   private readonly writer: SampleWriter;
   private readonly warnings: SensorWarnings;
   private connections: Connections = {insoleLeft: true, insoleRight: true, hrStrap: false};
-  private raisedCues: RaisedCue[] = [];
+  private readonly raisedCues: RaisedCue[] = [];
   private isRecovered: boolean;
   private isLocationRevoked = false;
   private hasWarnedOfStorage = false;
@@ -83,13 +83,8 @@ export class ActiveRun {
    * cues. Every input goes through it, so the run needs no timer. Never throws.
    */
   handleEvent(action?: () => void): void {
-    const {errorGuard, onCues} = this.options;
-    errorGuard.runAction('sampler', () => {
-      this.jumpGuard.addClockReading(this.readClock(), {
-        isSleepExpected: !this.timer.isRecording(),
-      });
-      this.closeCompleteSeconds();
-    });
+    const {errorGuard} = this.options;
+    errorGuard.runAction('sampler', this.advanceClock);
     if (action) {
       errorGuard.runAction('runEvent', action);
     }
@@ -97,9 +92,7 @@ export class ActiveRun {
     if (this.needsPublication) {
       errorGuard.runAction('liveRun', () => this.publishState());
     }
-    const cues = this.raisedCues;
-    this.raisedCues = [];
-    errorGuard.runAction('cues', () => onCues(cues));
+    errorGuard.runAction('cues', this.emitCues);
   }
 
   applySensorEvent(event: SensorEvent): void {
@@ -174,6 +167,13 @@ export class ActiveRun {
     return new Date(Date.parse(this.options.startedAt) + this.timer.getSpanMs()).toISOString();
   }
 
+  private readonly advanceClock = (): void => {
+    this.jumpGuard.addClockReading(this.readClock(), {isSleepExpected: !this.timer.isRecording()});
+    this.closeCompleteSeconds();
+  };
+
+  private readonly emitCues = (): void => this.options.onCues(this.raisedCues.splice(0));
+
   private readClock(): ClockReading {
     const {clock} = this.options;
     return {wallMs: clock.getWallTimeMs(), monotonicMs: clock.getMonotonicTimeMs()};
@@ -199,7 +199,7 @@ export class ActiveRun {
     const {sampler, startedAt, store} = this.options;
     const {user, settings} = store.getState();
     if (user !== null) {
-      const todayYear = new Date(startedAt).getUTCFullYear();
+      const todayYear = Number(startedAt.slice(0, 'YYYY'.length));
       const context = {profile: user, minIntervalS: settings.cues.minIntervalS, todayYear};
       this.raiseCues(sampler.coachSample(sample, context), sample.t);
     }

@@ -9,7 +9,7 @@ const RETRY_INTERVAL_MS = 5000;
  * A checkpoint costs several statements, and a lone sample costs one. Between commands only the
  * calibration evidence changes, and losing its last seconds to a crash is harmless.
  */
-const CHECKPOINT_INTERVAL_S = 10;
+const CHECKPOINT_INTERVAL_S = 30;
 
 interface SampleWriterOptions {
   runId: string;
