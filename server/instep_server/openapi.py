@@ -18,4 +18,4 @@ def build_openapi_document() -> dict[str, Any]:
 
 
 if __name__ == "__main__":
-    Path(sys.argv[1]).write_text(json.dumps(build_openapi_document(), indent=2))
+    Path(sys.argv[1]).write_text(json.dumps(build_openapi_document(), indent=2) + "\n")

@@ -10,13 +10,12 @@ from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
 from typing import Any, TypeVar
 
-import httpx
 import uvicorn
 from starlette.types import ASGIApp
 
 from instep_dev.environment import LOOPBACK_HOST
 
-POLL_INTERVAL_S = 0.02
+POLL_INTERVAL_S = 0.05
 
 ResultT = TypeVar("ResultT")
 
@@ -34,13 +33,6 @@ def wait_until(get_result: Callable[[], ResultT], timeout_s: float = 60) -> Resu
 def find_free_port() -> int:
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         return int(listener.getsockname()[1])
-
-
-def is_healthy(base_url: str) -> bool:
-    try:
-        return httpx.get(f"{base_url}/health").is_success
-    except httpx.TransportError:
-        return False
 
 
 @contextmanager
