@@ -43,7 +43,8 @@ const headerSchema = z.object({
           'expected null, {targetPaceS} or {targetDistanceM, targetTimeS}, with positive numbers',
       },
     )
-    .nullable(),
+    .nullable()
+    .default(null),
   profile: z.object({
     heightCm: createRangeSchema(HEIGHT_RANGE_CM),
     weightKg: createRangeSchema(WEIGHT_RANGE_KG),

@@ -13,9 +13,13 @@ import type {RunType} from '../model/run';
 
 export type Connections = Record<DeviceKind, boolean>;
 
+/** A loose strap drops every few seconds, so after the first warning only a lasting loss gets one. */
+const REPEAT_STRAP_WARNING_DELAY_S = 15;
+
 /** Decides the warnings about one run's sensors. Each change is announced once. */
 export class SensorWarnings {
-  private hasLostStrap = false;
+  private strapWarning: 'none' | 'active' | 'withdrawn' = 'none';
+  private strapLostS = 0;
   private hasWarnedOfBattery = false;
 
   constructor(
@@ -27,6 +31,14 @@ export class SensorWarnings {
     const cues = [...this.listInsoleCues(connections), ...this.listStrapCues(connections.hrStrap)];
     this.connections = connections;
     return cues;
+  }
+
+  /** Call it once per recorded second. */
+  addSecond(): Cue[] {
+    this.strapLostS = this.connections.hrStrap ? 0 : this.strapLostS + 1;
+    const isWarningDue =
+      this.strapWarning === 'withdrawn' && this.strapLostS >= REPEAT_STRAP_WARNING_DELAY_S;
+    return isWarningDue ? this.warnOfStrap() : [];
   }
 
   updateBattery(foot: Foot, batteryPct: number | null): Cue[] {
@@ -54,10 +66,17 @@ export class SensorWarnings {
       return [];
     }
     if (!isConnected) {
-      this.hasLostStrap = true;
-      return [createStrapLostCue()];
+      return this.strapWarning === 'none' ? this.warnOfStrap() : [];
     }
-    // A strap that first connects after Start was never lost.
-    return this.hasLostStrap ? [createStrapBackCue()] : [];
+    if (this.strapWarning !== 'active') {
+      return [];
+    }
+    this.strapWarning = 'withdrawn';
+    return [createStrapBackCue()];
+  }
+
+  private warnOfStrap(): Cue[] {
+    this.strapWarning = 'active';
+    return [createStrapLostCue()];
   }
 }

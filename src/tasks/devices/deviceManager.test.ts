@@ -65,10 +65,18 @@ describe('with paired devices', () => {
     phone.standIns.sensorSource.attemptCounts.insoleLeft = 0;
   });
 
-  test('a lost link is retried at once, then every 5 s', async () => {
+  test('in a run, a lost link is retried at once, then every 5 s', async () => {
+    await phone.startRun();
     phone.standIns.sensorSource.setInRange('insoleLeft', false);
     await phone.advanceSeconds(14.9);
     expect(phone.standIns.sensorSource.attemptCounts.insoleLeft).toBe(3);
+  });
+
+  test('outside a run, a lost link is not retried in the background', async () => {
+    phone.standIns.clock.areTimersFrozen = true;
+    phone.standIns.sensorSource.setInRange('insoleLeft', false);
+    await phone.advanceSeconds(60);
+    expect(phone.standIns.sensorSource.attemptCounts.insoleLeft).toBe(0);
   });
 
   test('no attempt starts while another is pending', async () => {
@@ -113,7 +121,7 @@ describe('with paired devices', () => {
   test('a failed replacement keeps the paired device, which reconnects', async () => {
     const otherInsole = {...SIMULATED_DEVICES.insoleLeft, bleId: 'unreachable'};
     await expect(phone.account.devices.pair(otherInsole)).rejects.toThrow('failed');
-    await phone.advanceSeconds(0);
+    await phone.advanceSeconds(1);
     expect(getLeftInsole()).toMatchObject({
       link: 'connected',
       device: {bleId: SIMULATED_DEVICES.insoleLeft.bleId},

@@ -207,7 +207,10 @@ export class DeviceManager {
     this.publishStatuses();
     this.listeners.emit({type: 'connections', connections: this.getConnections()});
     // With every sensor silent and timers stopped, this event is the only chance to try again.
-    this.advanceClock();
+    // Outside a run, retries stop with the timers, and cost no battery in the background.
+    if (this.options.store.getState().liveRun !== null) {
+      this.advanceClock();
+    }
   }
 
   private publishStatuses(): void {

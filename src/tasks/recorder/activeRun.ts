@@ -191,6 +191,7 @@ export class ActiveRun {
       const sample = sampler.closeNextSecond();
       this.writer.addSample(sample);
       this.needsPublication = true;
+      this.raiseCues(this.warnings.addSecond(), sample.t);
       errorGuard.runAction('coach', () => this.coachSample(sample));
     }
   }

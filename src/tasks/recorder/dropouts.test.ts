@@ -169,6 +169,23 @@ describe('heart-rate strap', () => {
     expect(phone.listSpokenCodes()).toEqual(['strapDisconnected', 'strapReconnected']);
   });
 
+  test.each([
+    [[6, 6, 6], 1],
+    [[6, 30], 2],
+  ])('drop-outs of %j s give %d warnings', async (durationsS, warningCount) => {
+    await phone.startRun();
+    for (const durationS of durationsS) {
+      phone.standIns.sensorSource.setInRange('hrStrap', false);
+      await phone.advanceSeconds(durationS);
+      phone.standIns.sensorSource.setInRange('hrStrap', true);
+      await phone.advanceSeconds(15);
+    }
+    const expectedCodes = Array(warningCount)
+      .fill(['strapDisconnected', 'strapReconnected'])
+      .flat();
+    expect(phone.listSpokenCodes()).toEqual(expectedCodes);
+  });
+
   test('a connected strap that goes silent is null within 5 s', async () => {
     await phone.startRun();
     await phone.advanceSeconds(1);
