@@ -1,4 +1,4 @@
-"""Each test starts a real Celery worker process on the PostgreSQL broker."""
+"""The jobs run in a real Celery worker process on the PostgreSQL broker."""
 
 from contextlib import ExitStack
 
@@ -8,7 +8,9 @@ from instep_dev.servers import find_free_port, run_module_in_process, wait_until
 from instep_server.account.models import PendingDeletion
 from instep_server.account.service import CONFIRMATION_SUBJECT
 from instep_server.auth.models import AuthToken, SignInCode
+from instep_server.jobs.broker import create_celery
 from instep_server.rate_limits.models import RateLimitEvent
+from instep_server.settings import Settings
 from tests.support.api_client import EMAIL, OTHER_EMAIL
 from tests.support.helpers import encode_image
 
@@ -112,15 +114,21 @@ def test_maintenance_purges_consumed_broker_messages(api, token, start_worker_wi
     assert wait_until(lambda: count_deletion_messages() == 0)
 
 
-def test_worker_recovers_from_a_database_outage(
+def test_worker_recovers_from_a_database_outage_during_a_poll(
     api, token, database_proxy, proxied_database_url, start_worker, database, mailbox, capfd
 ):
     api.delete_account(token)
     start_worker(DATABASE_URL=proxied_database_url)
     wait_for_deletions(database)
-    database_proxy.stop()
+    with database.block_broker_poll():
+        database_proxy.stop()
     wait_until(lambda: "OperationalError" in capfd.readouterr().err)
     api.delete_account(api.sign_in(OTHER_EMAIL))
     database_proxy.start()
     wait_for_deletions(database)
     assert list_confirmed_emails(mailbox) == [EMAIL, OTHER_EMAIL]
+
+
+def test_logged_broker_address_omits_the_database_password(server_environment):
+    celery = create_celery(Settings(database_url="postgresql://instep:hunter2@127.0.0.1/instep"))
+    assert "hunter2" not in celery.connection_for_read().as_uri()

@@ -1,10 +1,13 @@
 """The Celery configuration that the API and the worker share."""
 
 import logging
+from typing import Any
 from uuid import UUID
 
 from celery import Celery
 from kombu.exceptions import OperationalError
+from kombu.transport.sqlalchemy import Transport as SqlAlchemyTransport
+from sqlalchemy.exc import SQLAlchemyError
 
 from instep_server.database import CONNECTION_PARAMETERS
 from instep_server.settings import Settings
@@ -14,6 +17,12 @@ logger = logging.getLogger(__name__)
 COMPLETE_DELETION_TASK = "instep.complete_account_deletion"
 
 
+class PostgresTransport(SqlAlchemyTransport):
+    # kombu reconnects on OperationalError only. A connection lost in the middle of a poll
+    # surfaces as PendingRollbackError, which would terminate the worker.
+    connection_errors: tuple[Any, ...] = (SQLAlchemyError,)
+
+
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("instep", set_as_current=False)
     celery.conf.task_ignore_result = True
@@ -21,9 +30,11 @@ def create_celery(settings: Settings) -> Celery:
     if settings.celery_broker_url:
         celery.conf.update(broker_url=settings.celery_broker_url.get_secret_value())
     else:
-        database_url = settings.sqlalchemy_url.render_as_string(hide_password=False)
+        # kombu would read a "+driver" scheme as a transport name. psycopg is the default driver.
+        database_url = settings.sqlalchemy_url.set(drivername="postgresql")
         celery.conf.update(
-            broker_url=f"sqla+{database_url}",
+            broker_url=database_url.render_as_string(hide_password=False),
+            broker_transport=f"{__name__}:{PostgresTransport.__name__}",
             broker_transport_options={"pool_pre_ping": True, "connect_args": CONNECTION_PARAMETERS},
         )
     return celery

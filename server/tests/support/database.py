@@ -1,7 +1,9 @@
+from contextlib import contextmanager
 from datetime import timedelta
 
 from sqlalchemy import DateTime, NullPool, create_engine, func, select, text, update
 
+from instep_dev.servers import wait_until
 from instep_server.database import Base
 from instep_server.settings import DatabaseSettings
 
@@ -25,6 +27,19 @@ class Database:
             return 0
         statement = text("SELECT count(*) FROM kombu_message WHERE strpos(payload, :substring) > 0")
         return self.fetch_value(statement.bindparams(substring=substring))
+
+    @contextmanager
+    def block_broker_poll(self):
+        """Lock the broker's table, and yield once a worker's query waits for the lock."""
+        waiting_count = text(
+            "SELECT count(*) FROM pg_locks WHERE relation = 'kombu_message'::regclass "
+            "AND NOT granted"
+        )
+        with self.engine.connect() as connection:
+            connection.execution_options(isolation_level="READ COMMITTED")
+            connection.execute(text("LOCK TABLE kombu_message"))
+            wait_until(lambda: self.fetch_value(waiting_count))
+            yield
 
     def dump_rows(self):
         with self.engine.connect() as connection:
