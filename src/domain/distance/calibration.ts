@@ -1,11 +1,9 @@
 import type {CalibrationEvidence, StepTotals} from './evidence';
 import {GAITS, type GaitReading} from './stepLengthModel';
 
-/** Uncorrected treadmill runs teach nothing but count too, so this covers months of them. */
-export const CALIBRATION_RUN_COUNT = 100;
+/** Counts runs with a correction or a measured distance. Older ones have almost no influence. */
+export const CALIBRATION_RUN_COUNT = 20;
 
-/** Older observations have almost no influence left. */
-const MAX_OBSERVATION_COUNT = 16;
 /** A typed distance further than this from the recorded one is more likely a mistake. */
 const CORRECTION_RATIO_RANGE = {min: 0.67, max: 1.5};
 /** Less distance than this in one gait says too little about it. */
@@ -38,8 +36,7 @@ interface CalibrationRun {
 
 /** `runs` is newest first. */
 export function computeCalibration(runs: readonly CalibrationRun[]): Calibration {
-  const observations = runs.flatMap(listRunObservations).slice(0, MAX_OBSERVATION_COUNT);
-  return {observations: observations.reverse()};
+  return {observations: runs.flatMap(listRunObservations).reverse()};
 }
 
 /** Returns one observation for each gait with enough distance in `totals`. */

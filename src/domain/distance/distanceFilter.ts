@@ -13,22 +13,29 @@ const CADENCE_SLOPE = 3;
 const TERRAIN = 4;
 /** The true distance minus the distance shown. */
 const PENDING_M = 5;
-/** The GPS error along the direction of travel. */
-const GPS_ERROR_M = 6;
-/** `PENDING_M` plus `GPS_ERROR_M` at the start of the open path. */
-const PATH_OFFSET_M = 7;
+/** The GPS error along the direction of travel, in sigmas, so a new noise level applies at once. */
+const GPS_ERROR = 6;
+// The previous two states, as they were at the start of the open path.
+const START_PENDING_M = 7;
+const START_GPS_ERROR = 8;
 
 // How much runners differ from the model, as standard deviations.
 const RUNNING_SCALE_SIGMA = 0.1;
 const WALKING_SCALE_SIGMA = 0.15;
-const CONTACT_SLOPE_SIGMA = 0.3;
-const CADENCE_SLOPE_SIGMA = 0.5;
+const CONTACT_SLOPE_SIGMA = 0.2;
+const CADENCE_SLOPE_SIGMA = 0.3;
 /** Shoes and form change between runs, so the newest run counts most. */
 const RUN_TO_RUN_SIGMA = 0.02;
 /** Fatigue: 2% in an hour. */
 const SCALE_DRIFT_PER_ROOT_S = 0.0003;
 const TERRAIN_SIGMA = 0.015;
 const TERRAIN_CORRELATION_TIME_S = 100;
+/** Where the terrain already has an effect, as on hills, a larger one is likely to follow. */
+const TERRAIN_SIGMA_PER_EFFECT = 1.5;
+/** A change of `contactTerm` beyond its step-to-step noise is a change of pace. */
+const PACE_CHANGE_THRESHOLD = 0.05;
+/** The slopes do not predict the scale at a new pace exactly: 3.5% for a change of 0.2. */
+const SCALE_DRIFT_PER_ROOT_CONTACT_TERM = 0.08;
 /** The relative error of one second of steps. Walking includes stepping aside and shuffling. */
 const RUNNING_STEP_SIGMA = 0.03;
 const WALKING_STEP_SIGMA = 0.5;
@@ -39,15 +46,17 @@ const SCALE_RANGE = {min: 0.2, max: 5};
 // A correction to the distance distorts the pace, so noise makes it smaller and slower.
 /** A pending distance within this many sigmas of the GPS error is left alone. */
 const CORRECTION_DEADBAND_SIGMA_COUNT = 2;
-/** At a GPS diffusion of 1 m²/s, a correction takes 200 s and changes the speed by up to 0.5%. */
+/** At a GPS diffusion of 1 m²/s, a correction takes 200 s and changes the speed by up to 0.6%. */
 const CORRECTION_TIME_S = 200;
-const CORRECTION_SHARE = 0.005;
+const CORRECTION_SHARE = 0.006;
 /** Under 1, so that the distance never decreases. */
 const MAX_CORRECTION_SHARE = 0.9;
 
 /** Estimates the runner's scale, and the error of the distance so far, from steps and GPS paths. */
 export class DistanceFilter {
   private readonly filter: KalmanFilter;
+  /** `contactTerm` at the last change of pace. */
+  private steadyContactTerm: number | null = null;
 
   /** `observations` is oldest first. */
   constructor(heightCm: number, observations: readonly ScaleObservation[]) {
@@ -57,6 +66,7 @@ export class DistanceFilter {
       {mean: computePriorScale('walking', heightCm), sigma: WALKING_SCALE_SIGMA},
       {mean: 0, sigma: CONTACT_SLOPE_SIGMA},
       {mean: 0, sigma: CADENCE_SLOPE_SIGMA},
+      zero,
       zero,
       zero,
       zero,
@@ -89,27 +99,24 @@ export class DistanceFilter {
     filter.assignState(PENDING_M, [[PENDING_M, 1], ...trueDistanceWeights]);
     filter.shiftMean(PENDING_M, -stepM);
     filter.addVariance(PENDING_M, (stepSigma * stepM) ** 2);
-    filter.addVariance(SCALE_BY_GAIT[reading.gait], SCALE_DRIFT_PER_ROOT_S ** 2 * durationS);
-    filter.decayState(
-      TERRAIN,
-      Math.exp(-durationS / TERRAIN_CORRELATION_TIME_S),
-      TERRAIN_SIGMA ** 2,
-    );
-    filter.decayState(GPS_ERROR_M, noise.getCorrelation(durationS), noise.getVarianceM2());
+    this.addScaleDrift(reading, durationS);
+    filter.decayState(GPS_ERROR, noise.getCorrelation(durationS), 1);
   }
 
   /** Opens a path whose GPS error is unrelated to that of earlier paths. */
-  startPath(noise: GpsNoise): void {
-    this.filter.decayState(GPS_ERROR_M, 0, noise.getVarianceM2());
+  startPath(): void {
+    this.filter.decayState(GPS_ERROR, 0, 1);
     this.markPathStart();
   }
 
   /** The update step: GPS measured the open path `excessM` longer than the steps. Opens the next. */
   closePath(excessM: number, noise: GpsNoise): void {
+    const sigmaM = Math.sqrt(noise.getVarianceM2());
     const weights: StateWeights = [
       [PENDING_M, 1],
-      [GPS_ERROR_M, 1],
-      [PATH_OFFSET_M, -1],
+      [START_PENDING_M, -1],
+      [GPS_ERROR, sigmaM],
+      [START_GPS_ERROR, -sigmaM],
     ];
     this.filter.addMeasurement(weights, excessM, PATH_ERROR_S * noise.diffusionM2PerS);
     this.markPathStart();
@@ -124,8 +131,24 @@ export class DistanceFilter {
     const maxM = stepM * Math.min(MAX_CORRECTION_SHARE, CORRECTION_SHARE / noise.diffusionM2PerS);
     const correctionM = clampValue(significantM / timeConstantS, -maxM, maxM);
     this.filter.shiftMean(PENDING_M, -correctionM);
-    this.filter.shiftMean(PATH_OFFSET_M, -correctionM);
+    this.filter.shiftMean(START_PENDING_M, -correctionM);
     return correctionM;
+  }
+
+  private addScaleDrift({gait, contactTerm}: GaitReading, durationS: number): void {
+    const {filter} = this;
+    filter.addVariance(SCALE_BY_GAIT[gait], SCALE_DRIFT_PER_ROOT_S ** 2 * durationS);
+    const terrainEffect = filter.getMean([[TERRAIN, 1]]);
+    const terrainVariance = TERRAIN_SIGMA ** 2 + (TERRAIN_SIGMA_PER_EFFECT * terrainEffect) ** 2;
+    filter.decayState(TERRAIN, Math.exp(-durationS / TERRAIN_CORRELATION_TIME_S), terrainVariance);
+    if (gait === 'running') {
+      this.steadyContactTerm ??= contactTerm;
+      const change = Math.abs(contactTerm - this.steadyContactTerm);
+      if (change > PACE_CHANGE_THRESHOLD) {
+        filter.addVariance(SCALE_BY_GAIT.running, SCALE_DRIFT_PER_ROOT_CONTACT_TERM ** 2 * change);
+        this.steadyContactTerm = contactTerm;
+      }
+    }
   }
 
   private addObservation(observation: ScaleObservation): void {
@@ -134,10 +157,8 @@ export class DistanceFilter {
   }
 
   private markPathStart(): void {
-    this.filter.assignState(PATH_OFFSET_M, [
-      [PENDING_M, 1],
-      [GPS_ERROR_M, 1],
-    ]);
+    this.filter.assignState(START_PENDING_M, [[PENDING_M, 1]]);
+    this.filter.assignState(START_GPS_ERROR, [[GPS_ERROR, 1]]);
   }
 }
 

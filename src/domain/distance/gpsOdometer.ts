@@ -13,8 +13,8 @@ const VEHICLE_TIMEOUT_MS = 120_000;
 const MIN_SPEED_MPS = 0.7;
 /** Movement is sustained once it has lasted this long and left the reach of the GPS error. */
 const MIN_SUSTAINED_S = 6;
-const MIN_SUSTAINED_M = 18;
-const SUSTAINED_SIGMA_COUNT = 5.5;
+const MIN_SUSTAINED_M = 25;
+const SUSTAINED_SIGMA_COUNT = 6;
 /** Both halves of a sustained movement have about the same speed, unlike a car that pulls away. */
 const MAX_HALF_SPEED_RATIO = 1.5;
 

@@ -144,7 +144,7 @@ export class StepFusion {
         this.calibratedGaits.add(gait);
       }
     } else {
-      this.filter.startPath(noise);
+      this.filter.startPath();
     }
     this.openPathStepM = 0;
   }

@@ -1,0 +1,274 @@
+import {Drift, Random} from '../../../dev/simulator/random';
+import {
+  computeErrorPct,
+  NO_GPS,
+  offsetFix,
+  ScriptedRun,
+  STANDING,
+  WALKING,
+} from '../../../dev/testing/scriptedRun';
+
+const NO_STEPS = {cadenceSpm: 0};
+
+function runOutdoors(durationS, movement = {}) {
+  const run = new ScriptedRun();
+  run.move(durationS, movement);
+  return run;
+}
+
+/** Adds an error of 5 m on each axis, which wanders over about 20 s. */
+function createNoisyGps(seed) {
+  const random = new Random(seed);
+  const [north, east] = [new Drift(random, 20), new Drift(random, 20)];
+  return {
+    transformFix: fix =>
+      offsetFix({...fix, accM: 8}, north.advanceSecond(5), east.advanceSecond(5)),
+  };
+}
+
+describe('exact GPS', () => {
+  const MOVEMENTS = [
+    {speedMps: 2.2},
+    {speedMps: 3.9},
+    {speedMps: 6.5, contactMs: 200},
+    {speedMps: 1.5, contactMs: 200},
+    {speedMps: 4, contactMs: 340},
+    WALKING,
+  ];
+
+  test.each(MOVEMENTS)('the first 30 s have the GPS distance: %j', movement => {
+    const {distanceM} = runOutdoors(30, movement).lastSample;
+    expect(computeErrorPct(distanceM, 30 * movement.speedMps)).toBeLessThan(0.5);
+  });
+
+  test.each(MOVEMENTS)('five minutes have the GPS distance: %j', movement => {
+    expect(runOutdoors(300, movement).lastSample.distanceM).toBeCloseTo(300 * movement.speedMps, 0);
+  });
+
+  test('the scale is established by 30 s', () => {
+    expect(runOutdoors(30, {speedMps: 2.2}).tracker.isScaleEstablished()).toBe(true);
+  });
+
+  test('the distance follows a change of speed that the steps do not show', () => {
+    expect(computeErrorPct(runOutdoors(120).move(30, {speedMps: 3.6}), 108)).toBeLessThan(1);
+  });
+
+  test('1,000 m, a pause of 200 m and 1,000 m give 2,000 m', () => {
+    const run = runOutdoors(300, {speedMps: 10 / 3});
+    run.pause(200);
+    run.move(300, {speedMps: 10 / 3});
+    expect(run.lastSample).toMatchObject({distanceM: expect.closeTo(2000, 0), movingS: 600});
+  });
+
+  test('running, walking and standing add up', () => {
+    const run = runOutdoors(100, {speedMps: 3.5});
+    run.move(100, WALKING);
+    run.move(30, STANDING);
+    run.move(100, {speedMps: 3.5});
+    expect(computeErrorPct(run.lastSample.distanceM, 840)).toBeLessThan(0.5);
+  });
+
+  test.each([100, 101])('a turnaround at %d s loses no distance', durationS => {
+    const run = runOutdoors(durationS);
+    run.move(200 - durationS, {speedMps: -3});
+    expect(run.lastSample.distanceM).toBeCloseTo(600, 0);
+  });
+
+  test.each([
+    ['every 5 s', (fix, t) => (t % 5 === 0 ? fix : null)],
+    [
+      '0-1.2 s late',
+      (fix, t) => offsetFix({...fix, ageMs: 300 * (t % 5)}, -3.6 * 0.3 * (t % 5), 0),
+    ],
+  ])('fixes that arrive %s give the same distance', (_, transformFix) => {
+    const {distanceM} = runOutdoors(300, {speedMps: 3.6, transformFix}).lastSample;
+    expect(computeErrorPct(distanceM, 1080)).toBeLessThan(0.2);
+  });
+});
+
+describe('bad fixes', () => {
+  const isDuring = t => t > 60 && t <= 64;
+
+  test.each([
+    [
+      'a first fix 10 min old and 2 km away',
+      (fix, t) => (t === 1 ? offsetFix({...fix, accM: 10, ageMs: 600_000}, 2000, 0) : fix),
+    ],
+    ['a fresh first fix 2 km away', (fix, t) => (t === 1 ? offsetFix(fix, 2000, 0) : fix)],
+    ['a jump of 40 m for 4 s', (fix, t) => (isDuring(t) ? offsetFix(fix, 0, 40) : fix)],
+    ['a lasting shift of 40 m', (fix, t) => (t > 60 ? offsetFix(fix, 40, 0) : fix)],
+    [
+      'an inaccurate stretch',
+      (fix, t) => (isDuring(t) ? offsetFix({...fix, accM: 60}, 0, 4) : fix),
+    ],
+    [
+      'a position frozen for 30 s',
+      (fix, t) => (t > 61 && t <= 91 ? offsetFix(fix, 3 * (61 - t), 0) : fix),
+    ],
+  ])('%s leaves the distance unchanged', (_, transformFix) => {
+    expect(runOutdoors(200, {transformFix}).lastSample.distanceM).toBeCloseTo(600, 0);
+  });
+
+  test('a rejected fix is not stored', () => {
+    const run = runOutdoors(60);
+    run.move(1, {transformFix: fix => offsetFix(fix, 0, 40)});
+    expect(run.lastSample).toMatchObject({lat: null, lon: null, accM: null});
+  });
+});
+
+describe('an outage', () => {
+  const STEPS_OF_110_CM = {speedMps: (170 * 1.1) / 60};
+
+  test('170 steps of 110 cm add 187 m', () => {
+    const run = runOutdoors(120, STEPS_OF_110_CM);
+    expect(run.move(60, {...STEPS_OF_110_CM, ...NO_GPS})).toBeCloseTo(187, 0);
+  });
+
+  test.each([
+    ['straight on', 1],
+    ['with a turnaround', -1],
+  ])('the gap counts once when GPS returns: %s', (_, direction) => {
+    const onward = {speedMps: direction * STEPS_OF_110_CM.speedMps};
+    const run = runOutdoors(120, STEPS_OF_110_CM);
+    run.move(30, {...STEPS_OF_110_CM, ...NO_GPS});
+    run.move(30, {...onward, ...NO_GPS});
+    run.move(60, onward);
+    expect(run.lastSample.distanceM).toBeCloseTo(4 * 187, 0);
+  });
+
+  test('samples are flagged from 5 s after the last fix until the next', () => {
+    const run = runOutdoors(10);
+    run.move(7, NO_GPS);
+    run.move(5);
+    expect(run.samples.filter(sample => sample.isGpsGap).map(({t}) => t)).toEqual([15, 16, 17]);
+  });
+});
+
+describe.each([1, 2, 3])('noisy GPS, seed %d', seed => {
+  test('a new runner whose model is 20% off has the distance within 2%', () => {
+    const {distanceM} = runOutdoors(1200, {speedMps: 3.6, ...createNoisyGps(seed)}).lastSample;
+    expect(computeErrorPct(distanceM, 4320)).toBeLessThan(2);
+  });
+
+  test('the 30 s pace settles within 3%', () => {
+    const movement = {speedMps: 3.6, ...createNoisyGps(seed)};
+    const run = runOutdoors(300, movement);
+    const errorsPct = Array.from({length: 20}, () => computeErrorPct(run.move(30, movement), 108));
+    expect(Math.max(...errorsPct)).toBeLessThan(3);
+  });
+
+  test.each([
+    [30, false],
+    [180, true],
+  ])("after %d s, a new runner's scale is established: %s", (durationS, expected) => {
+    expect(runOutdoors(durationS, createNoisyGps(seed)).tracker.isScaleEstablished()).toBe(
+      expected,
+    );
+  });
+
+  test('drift adds nothing while standing', () => {
+    const noisyGps = createNoisyGps(seed);
+    const run = runOutdoors(60, noisyGps);
+    run.move(1, {...STANDING, ...noisyGps});
+    expect(run.move(300, {...STANDING, ...noisyGps})).toBe(0);
+  });
+});
+
+describe('without steps', () => {
+  test.each([3, 1.4, 1000 / 150])(
+    'GPS carries on at %d m/s when the insoles are silent',
+    speedMps => {
+      const run = runOutdoors(60);
+      expect(computeErrorPct(run.move(120, {...NO_STEPS, speedMps}), 120 * speedMps)).toBeLessThan(
+        1,
+      );
+    },
+  );
+
+  test('GPS carries a run that never had a step', () => {
+    expect(runOutdoors(100, NO_STEPS).lastSample).toMatchObject({
+      distanceM: expect.closeTo(300, 0),
+      movingS: 100,
+      cadenceSpm: null,
+    });
+  });
+
+  test('the pace never blanks when both insoles disconnect', () => {
+    const run = runOutdoors(60);
+    run.disconnectInsoles();
+    run.move(30, NO_STEPS);
+    expect(run.samples.slice(30).map(sample => Math.round(sample.paceSPerKm))).toEqual(
+      Array(60).fill(333),
+    );
+  });
+
+  test('nothing counts twice when the steps return', () => {
+    const run = runOutdoors(60);
+    run.move(60, NO_STEPS);
+    run.move(60);
+    expect(run.lastSample).toMatchObject({distanceM: expect.closeTo(540, 0), movingS: 180});
+  });
+
+  test('an outage without steps counts as a straight line', () => {
+    const run = runOutdoors(60, NO_STEPS);
+    run.move(60, {...NO_STEPS, ...NO_GPS});
+    run.move(60, NO_STEPS);
+    expect(run.lastSample.distanceM).toBeCloseTo(540, 0);
+  });
+
+  test("drift adds nothing when the receiver's own speed says standing", () => {
+    const run = runOutdoors(60, {
+      ...NO_STEPS,
+      speedMps: 1,
+      transformFix: fix => ({...fix, speedMps: 0.1}),
+    });
+    expect(run.lastSample.distanceM).toBe(0);
+  });
+});
+
+describe('a vehicle', () => {
+  function stopAfterRun() {
+    const run = runOutdoors(60);
+    run.move(10, STANDING);
+    return run;
+  }
+
+  test.each([7, 14, 35])('a ride at %d m/s adds nothing', speedMps => {
+    expect(stopAfterRun().move(120, {...NO_STEPS, speedMps})).toBe(0);
+  });
+
+  test('pulling away, crawling in traffic and braking add nothing', () => {
+    const speedsMps = [
+      1,
+      2,
+      3,
+      4,
+      5,
+      6,
+      7,
+      8,
+      9,
+      10,
+      ...Array(30).fill(11),
+      8,
+      6,
+      ...Array(40).fill(3),
+      1,
+      0,
+    ];
+    const run = stopAfterRun();
+    const addedM = speedsMps.map(speedMps => run.move(1, {...NO_STEPS, speedMps}));
+    expect(Math.max(...addedM)).toBe(0);
+  });
+
+  test('running counts again straight after the ride', () => {
+    const run = stopAfterRun();
+    run.move(120, {...NO_STEPS, speedMps: 14});
+    expect(computeErrorPct(run.move(100), 300)).toBeLessThan(0.5);
+  });
+
+  test('steps taken on board add only their own length', () => {
+    const run = runOutdoors(60, WALKING);
+    expect(computeErrorPct(run.move(60, {...WALKING, speedMps: 14}), 84)).toBeLessThan(1);
+  });
+});
