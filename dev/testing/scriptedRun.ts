@@ -129,6 +129,13 @@ export class ScriptedRun {
   }
 }
 
+/** Returns a new runner's outdoor run, `durationS` after its start. */
+export function runOutdoors(durationS: number, overrides: Partial<Movement> = {}): ScriptedRun {
+  const run = new ScriptedRun();
+  run.move(durationS, overrides);
+  return run;
+}
+
 /** Returns the absolute error of `actual`, as a percentage of `expected`. */
 export function computeErrorPct(actual: number, expected: number): number {
   return 100 * Math.abs(actual / expected - 1);

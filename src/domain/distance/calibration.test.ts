@@ -1,6 +1,7 @@
 import {
   computeErrorPct,
   NO_GPS,
+  runOutdoors,
   ScriptedRun,
   STANDING,
   WALKING,
@@ -76,32 +77,30 @@ describe('a treadmill correction', () => {
 });
 
 describe('an outdoor run', () => {
-  function runOutdoors(movement) {
-    const run = new ScriptedRun();
-    run.move(600, movement);
-    return toCalibrationRun(run);
+  function recordOutdoorRun(movement) {
+    return toCalibrationRun(runOutdoors(600, movement));
   }
 
   test('it calibrates the next indoor run', () => {
-    expect(computeNextRunErrorPct([runOutdoors({speedMps: 3.5})], 3.5)).toBeLessThan(0.3);
+    expect(computeNextRunErrorPct([recordOutdoorRun({speedMps: 3.5})], 3.5)).toBeLessThan(0.3);
   });
 
   test('without GPS it teaches nothing', () => {
-    expect(computeCalibration([runOutdoors(NO_GPS)])).toEqual(UNCALIBRATED);
+    expect(computeCalibration([recordOutdoorRun(NO_GPS)])).toEqual(UNCALIBRATED);
   });
 
   test('a walk does not calibrate running', () => {
-    const calibration = computeCalibration([runOutdoors(WALKING)]);
+    const calibration = computeCalibration([recordOutdoorRun(WALKING)]);
     expect(runIndoors(10, {calibration}).tracker.isCalibrated()).toBe(false);
   });
 
   test("a calibrated runner's scale is established from the start", () => {
-    const calibration = computeCalibration([runOutdoors({})]);
+    const calibration = computeCalibration([recordOutdoorRun({})]);
     expect(new ScriptedRun({calibration}).tracker.isScaleEstablished()).toBe(true);
   });
 
   test('its evidence survives JSON', () => {
-    const {evidence} = runOutdoors({});
+    const {evidence} = recordOutdoorRun({});
     expect(calibrationEvidenceSchema.parse(JSON.parse(JSON.stringify(evidence)))).toEqual(evidence);
   });
 });

@@ -13,6 +13,9 @@ import {StepFusion} from './stepFusion';
 import type {Gait} from './stepLengthModel';
 import {StepOdometer} from './stepOdometer';
 
+/** After a GPS gap this long, nothing is measuring the stride: the run goes on as if indoors. */
+const STRIDE_MEASUREMENT_TIMEOUT_S = 60;
+
 export interface MotionTrackerOptions {
   runType: RunType;
   heightCm: number;
@@ -36,6 +39,7 @@ export class MotionTracker {
   private readonly fusion: StepFusion;
   private readonly totals: MotionTotals;
   private disconnectedS: number;
+  private gpsGapS = 0;
   private gait: Gait = 'running';
   /** What measured the last second. Null when the runner did not move. */
   private source: 'steps' | 'gps' | null = null;
@@ -98,6 +102,7 @@ export class MotionTracker {
     const paceSPerKm = this.source === null ? null : windowPaceSPerKm;
     const gaitMetrics = this.gaitWindow.closeSecond(t);
     const position = this.track.getPosition(nowMs);
+    this.gpsGapS = position.isGpsGap ? this.gpsGapS + 1 : 0;
     return {
       t,
       ...position,
@@ -112,7 +117,9 @@ export class MotionTracker {
 
   /** False while noisy GPS is still measuring a new runner's stride. */
   isScaleEstablished(): boolean {
-    return !this.isOutdoor || this.source === 'gps' || this.isCalibrated();
+    const canMeasure =
+      this.isOutdoor && this.source !== 'gps' && this.gpsGapS < STRIDE_MEASUREMENT_TIMEOUT_S;
+    return !canMeasure || this.isCalibrated();
   }
 
   /** False while the pace from steps is only the model's estimate. */

@@ -19,6 +19,8 @@ const MAX_SPRINTING_PATH_RATIO = 1.5;
 const PATH_SIGMA_COUNT = 3;
 /** The scale is established once the GPS error is under this share of the distance it measured. */
 const ESTABLISHED_SCALE_ERROR = 0.025;
+/** The noise level of a shorter track can be low by chance. */
+const MIN_ESTABLISHING_S = 18;
 /** Steps count as confirmed while the open path is shorter than this. */
 const MAX_UNCONFIRMED_S = 15;
 
@@ -47,6 +49,7 @@ export class StepFusion {
   private readonly gpsEstablishedGaits = new Set<Gait>();
   private totals: Pick<CalibrationEvidence, 'recorded' | 'measured'>;
   private recentIntervals: StepInterval[] = [];
+  private measuredPathS = 0;
   private openPathStepM = 0;
   private unconfirmedS = Infinity;
 
@@ -138,8 +141,10 @@ export class StepFusion {
       this.filter.closePath(path.lengthM - this.openPathStepM, noise);
       this.unconfirmedS = 0;
       this.measuredPathM[gait] += path.lengthM;
+      this.measuredPathS += path.durationS;
       const errorM = Math.sqrt(2 * noise.getVarianceM2());
-      if (errorM < ESTABLISHED_SCALE_ERROR * this.measuredPathM[gait]) {
+      const isPrecise = errorM < ESTABLISHED_SCALE_ERROR * this.measuredPathM[gait];
+      if (isPrecise && this.measuredPathS >= MIN_ESTABLISHING_S) {
         this.gpsEstablishedGaits.add(gait);
         this.calibratedGaits.add(gait);
       }

@@ -13,10 +13,8 @@ const MAX_HEART_RATE_BPM = 250;
 export function parseHeartRateBpm(bytes: Uint8Array): number | null {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const flags = bytes[0] ?? 0;
-  /* eslint-disable no-bitwise -- `flags` is a bit field. */
   const isUint16 = (flags & UINT16_FORMAT_FLAG) !== 0;
   const hasNoContact = (flags & CONTACT_STATUS_MASK) === NO_CONTACT_STATUS;
-  /* eslint-enable no-bitwise */
   if (hasNoContact || bytes.length < (isUint16 ? 3 : 2)) {
     return null;
   }
