@@ -25,7 +25,7 @@ export interface PaceFeedback {
   advice: string | null;
 }
 
-export interface PaceCoachContext {
+interface PaceCoachContext {
   units: Units;
   minIntervalS: number;
   isScaleEstablished: boolean;

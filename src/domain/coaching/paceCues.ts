@@ -17,7 +17,7 @@ const REPEAT_INTERVAL_FACTORS = [1, 2, 4, 8];
 /** The back-off never lengthens an interval beyond this. */
 const MAX_BACKOFF_INTERVAL_S = 300;
 
-export interface PaceAdvice {
+interface PaceAdvice {
   text: string;
   speechText: string;
 }

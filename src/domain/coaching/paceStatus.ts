@@ -4,7 +4,7 @@ import {computePaceSPerKm, isDisplayablePace} from '../units/pace';
 
 export type PaceStatus = 'onTarget' | 'tooSlow' | 'tooFast';
 
-export const PACE_WINDOW_S = 30;
+const PACE_WINDOW_S = 30;
 
 /** A run's first step lands within its first second, so that second is only partly moving time. */
 const MIN_WINDOW_S = PACE_WINDOW_S - 1;

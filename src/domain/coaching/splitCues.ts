@@ -10,7 +10,7 @@ import {formatSpokenPace} from './speechText';
 
 export const SPLIT_NAMES: Record<Units, string> = {km: 'Kilometre', mi: 'Mile'};
 
-export interface CompletedSplit {
+interface CompletedSplit {
   /** Starts at 1. */
   index: number;
   units: Units;

@@ -3,7 +3,7 @@ import type {RunType} from '../model/run';
 
 export type InsoleState = 'unpaired' | 'disconnected' | 'connected';
 
-export interface StartConditions {
+interface StartConditions {
   runType: RunType;
   insoles: Record<Foot, InsoleState>;
   isBluetoothUsable: boolean;

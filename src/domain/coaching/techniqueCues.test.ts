@@ -39,6 +39,11 @@ test('two codes are minIntervalS apart', () => {
   expect(run.listCues('technique')).toEqual(['60 balance', '90 pronation']);
 });
 
+test('reminders of different codes are 3 minutes apart', () => {
+  const run = new CoachedRun().runFor(600, 360, {balanceLeftPct: 54, pronationDeg: 10});
+  expect(run.listCues('technique').slice(2)).toEqual(['360 balance', '540 pronation']);
+});
+
 test('a pronation cue names the foot that differs', () => {
   const run = new CoachedRun().runFor(60, 360, {
     pronationDeg: 9,

@@ -15,6 +15,9 @@ const HOLD_S = 60;
 const SAME_CODE_INTERVAL_S = 300;
 const MAX_CUE_COUNT_PER_CODE = 3;
 
+/** A reminder follows any technique cue by at least this, so that several faults do not cluster. */
+const REMINDER_INTERVAL_S = 180;
+
 /** The same window as the sample's other gait metrics. */
 const STRIKE_WINDOW_S = 10;
 
@@ -114,7 +117,7 @@ export class TechniqueCueTracker {
       state.heldS >= HOLD_S &&
       state.cueCount < MAX_CUE_COUNT_PER_CODE &&
       t - state.announcedAtS >= SAME_CODE_INTERVAL_S &&
-      t - this.announcedAtS >= minIntervalS
+      t - this.announcedAtS >= Math.max(minIntervalS, state.cueCount > 0 ? REMINDER_INTERVAL_S : 0)
     );
   }
 }

@@ -19,8 +19,7 @@ export function createInsoleLostCue(foot: Foot): Cue {
 }
 
 export function createBothInsolesLostCue(runType: RunType): Cue {
-  const detail =
-    runType === 'outdoor' ? 'Still recording with GPS.' : 'Time runs on, but distance has stopped.';
+  const detail = runType === 'outdoor' ? 'Still recording with GPS.' : 'Only time counts for now.';
   return createWarning('insoleDisconnected', 'Both insoles disconnected', detail, detail);
 }
 

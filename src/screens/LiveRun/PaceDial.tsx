@@ -8,15 +8,19 @@ import type {GoalProgress} from '../../domain/coaching/goalProgress';
 import {isDistanceGoal} from '../../domain/coaching/paceGoal';
 import {getSplitProgress} from '../../domain/coaching/splitCues';
 import {formatDuration, formatPace, MISSING_VALUE} from '../../domain/units/format';
+import {computePaceSPerKm} from '../../domain/units/pace';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import type {LiveRun} from '../../store/liveRunSlice';
 import {MuteButton, TreadmillButton} from './DialButtons';
 
 const MIN_DIAMETER = 124;
+const MIN_REGULAR_DIAMETER = 190;
 /** Leaves the corners free for buttons and figures. */
 const MAX_DIAMETER_TO_WIDTH = 0.62;
 
 function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): ReactElement {
   const {aheadS, projectedFinishS, isReached} = progress;
+  const projectionLabel = useIsNarrowScreen() ? 'Finish' : 'Projected';
   return (
     <>
       <Metric
@@ -27,7 +31,7 @@ function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): 
         testID="live-time-gap"
       />
       <Metric
-        label={isReached ? 'Result' : 'Projected'}
+        label={isReached ? 'Result' : projectionLabel}
         value={projectedFinishS === null ? MISSING_VALUE : formatDuration(projectedFinishS)}
         size={size}
         align="flex-end"
@@ -38,7 +42,17 @@ function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): 
   );
 }
 
-/** The current pace, in a ring of progress to the next split or the target distance. Fills the free height. */
+function getPaceLabel(state: {isPaused: boolean; isEstimate: boolean; isSmall: boolean}): string {
+  if (state.isPaused) {
+    return state.isSmall ? 'Average' : 'Average pace';
+  }
+  if (state.isEstimate) {
+    return state.isSmall ? 'Estimate' : 'Pace estimate';
+  }
+  return 'Pace';
+}
+
+/** The pace, in a ring of progress to the next split or the target distance. Fills the free height. */
 export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): ReactElement {
   const units = useUnits();
   const [diameter, setDiameter] = useState(MIN_DIAMETER);
@@ -46,9 +60,13 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
   const distanceM = sample?.distanceM ?? 0;
   const isPaused = run.state === 'paused';
   const isEstimate = run.type === 'indoor' && !run.isCalibrated;
-  const pace = formatPace(isPaused ? null : (sample?.paceSPerKm ?? null), units);
-  const estimateLabel = isCompact ? 'Estimate' : 'Pace estimate';
-  const labelProps = {maxFontSizeMultiplier: isCompact ? 1 : 1.3};
+  const pace = formatPace(
+    isPaused ? computePaceSPerKm(distanceM, sample?.movingS ?? 0) : (sample?.paceSPerKm ?? null),
+    units,
+  );
+  // A small ring has no room for the longer labels, or for large text.
+  const isSmall = diameter < MIN_REGULAR_DIAMETER;
+  const labelProps = {maxFontSizeMultiplier: isSmall ? 1 : 1.2};
   return (
     <View
       style={styles.dial}
@@ -67,7 +85,7 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
           }>
           <View accessible style={styles.pace}>
             <Text variant="label" {...labelProps}>
-              {isEstimate ? estimateLabel : 'Pace'}
+              {getPaceLabel({isPaused, isEstimate, isSmall})}
             </Text>
             <Numeral
               size={Math.round(diameter * (pace.length > 4 ? 0.31 : 0.38))}
@@ -75,7 +93,7 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
               {pace}
             </Numeral>
             <Text
-              variant={isCompact ? 'detail' : 'body'}
+              variant={isSmall ? 'detail' : 'body'}
               color="textSecondary"
               {...labelProps}>{`/${units}`}</Text>
           </View>

@@ -50,7 +50,8 @@ test('the loss of both insoles stays in place of the pace status', () => {
 });
 
 test('a storage fault stays visible during a pause', () => {
-  expect(selectBanner({state: 'paused', hasStorageFault: true}).title).toBe(
-    'Your phone can’t save',
-  );
+  expect(selectBanner({state: 'paused', hasStorageFault: true})).toMatchObject({
+    title: 'Your phone can’t save',
+    detail: 'Paused. Free up some space.',
+  });
 });

@@ -33,7 +33,7 @@ export interface BannerContent {
   detail: string;
 }
 
-export interface BannerInputs {
+interface BannerInputs {
   run: LiveRun;
   /** The cue on the screen channel. */
   cue: Cue | null;
@@ -100,9 +100,12 @@ function findPauseBanner({run}: BannerInputs): BannerContent | null {
       detail: 'Resume it, or hold to finish',
     };
   }
-  return run.state === 'paused' && !run.hasStorageFault
-    ? {tone: 'primary', icon: 'pause', title: 'Paused', detail: 'Time and distance have stopped'}
-    : null;
+  if (run.state === 'recording') {
+    return null;
+  }
+  return run.hasStorageFault
+    ? {...createCueBanner(createStorageFailureCue()), detail: 'Paused. Free up some space.'}
+    : {tone: 'primary', icon: 'pause', title: 'Paused', detail: 'Time and distance have stopped'};
 }
 
 /** Something that has just happened. A pace cue is left to the pace status, which stays current. */

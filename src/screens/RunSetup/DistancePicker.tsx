@@ -8,6 +8,7 @@ import {useUnits} from '../../contexts/account';
 import {RACE_DISTANCES} from '../../domain/coaching/paceGoal';
 import {parseDistanceM} from '../../domain/input/runInput';
 import {formatDistance} from '../../domain/units/format';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme';
 
 function Chip({
@@ -43,10 +44,11 @@ export function DistancePicker({distanceM, onChange}: DistancePickerProps): Reac
   const styles = useStyles();
   const units = useUnits();
   const [isTyping, setIsTyping] = useState(false);
+  const gap = useIsNarrowScreen() ? 2 : SPACING.xs;
   const isCustom = RACE_DISTANCES.every(race => race.distanceM !== distanceM);
   return (
     <>
-      <Row role="radiogroup" aria-label="Target distance" gap={SPACING.xs} style={styles.chips}>
+      <Row role="radiogroup" aria-label="Target distance" gap={gap} style={styles.chips}>
         {RACE_DISTANCES.map(race => (
           <Chip
             key={race.name}
@@ -81,7 +83,7 @@ const useStyles = createThemedStyles(({colors}) =>
       minHeight: MIN_TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: 2,
+      paddingHorizontal: SPACING.xs,
       borderRadius: RADIUS.control,
       backgroundColor: colors.surfaceTinted,
     },

@@ -101,7 +101,7 @@ export function GoalCard({goal, formTargets, suggestion, onChange}: GoalCardProp
         {suggestion === null && (
           <Row style={styles.suggestion}>
             <Text variant="caption" align="center" style={styles.source}>
-              {`No suggestion yet. It needs a run of ${units === 'km' ? '1 km' : '0.63 mi'} or more in the last 4 weeks.`}
+              {`No suggestion yet. It needs a run of ${units === 'km' ? '1 km' : '0.63 mi'} from the last 4\u00A0weeks.`}
             </Text>
           </Row>
         )}

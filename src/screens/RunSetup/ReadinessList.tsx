@@ -1,12 +1,18 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {Badge} from '../../components/Badge';
 import {formatBattery} from '../../components/devices/deviceLabels';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
 import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
 import type {RunType} from '../../domain/model/run';
+import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useAccountSelector} from '../../store/hooks';
 import {formatEnabledChannels} from '../CueSettings/cueOptions';
+
+/** Drops its icon where the row's title needs the room. */
+function StatusBadge({icon, ...badge}: ComponentProps<typeof Badge>): ReactElement {
+  return <Badge {...badge} icon={useIsNarrowScreen() ? undefined : icon} />;
+}
 
 function InsoleRow(): ReactElement {
   const leftPct = useAccountSelector(
@@ -22,7 +28,7 @@ function InsoleRow(): ReactElement {
       title="Insoles"
       detail={isLow ? 'Battery low' : undefined}
       trailing={
-        <Badge
+        <StatusBadge
           tone={isLow ? 'fair' : 'good'}
           icon={isLow ? 'battery-quarter' : 'check'}
           label={`L ${formatBattery(leftPct)} · R ${formatBattery(rightPct)}`}
@@ -39,7 +45,7 @@ function GpsRow(): ReactElement {
     return (
       <ListRow
         {...row}
-        trailing={<Badge tone="good" icon="check" label={`Ready · ${accuracyM} m`} />}
+        trailing={<StatusBadge tone="good" icon="check" label={`Ready · ${accuracyM} m`} />}
       />
     );
   }
@@ -48,17 +54,17 @@ function GpsRow(): ReactElement {
       <ListRow
         {...row}
         detail="Check that location is on"
-        trailing={<Badge tone="fair" icon="triangle-exclamation" label="No signal" />}
+        trailing={<StatusBadge tone="fair" icon="triangle-exclamation" label="No signal" />}
       />
     );
   }
   return accuracyM === null ? (
-    <ListRow {...row} trailing={<Badge icon="satellite-dish" label="Searching…" />} />
+    <ListRow {...row} trailing={<StatusBadge icon="satellite-dish" label="Searching…" />} />
   ) : (
     <ListRow
       {...row}
       detail="Move into the open"
-      trailing={<Badge tone="fair" icon="satellite-dish" label={`Weak · ${accuracyM} m`} />}
+      trailing={<StatusBadge tone="fair" icon="satellite-dish" label={`Weak · ${accuracyM} m`} />}
     />
   );
 }
@@ -75,9 +81,9 @@ function HeartRateRow({onPair}: {onPair: () => void}): ReactElement {
       {...row}
       trailing={
         bpm === null ? (
-          <Badge label={link === 'connected' ? 'No reading yet' : 'Not connected'} />
+          <StatusBadge label={link === 'connected' ? 'No reading yet' : 'Not connected'} />
         ) : (
-          <Badge tone="good" icon="check" label={`${bpm} bpm`} />
+          <StatusBadge tone="good" icon="check" label={`${bpm} bpm`} />
         )
       }
     />
@@ -107,7 +113,7 @@ export function ReadinessList({
       <ListRow
         icon="volume-high"
         title="Cues"
-        value={formatEnabledChannels(channels)}
+        detail={formatEnabledChannels(channels)}
         onPress={onOpenCues}
       />
     </ListCard>
