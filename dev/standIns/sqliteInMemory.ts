@@ -43,7 +43,7 @@ function executeStatement(
     while (statement.step()) {
       rows.push(statement.getAsObject() as Record<string, SqlValue>);
     }
-    return {rows, changedRowCount: database.getRowsModified()};
+    return {rows};
   } finally {
     statement.free();
   }

@@ -18,9 +18,11 @@ function openConnection(path: string): SqlConnection {
     // Like the phone's driver, this prepares each statement anew.
     async execute(sql, parameters = []) {
       const statement = database.prepare(sql);
-      return statement.reader
-        ? {rows: statement.all(parameters) as SqlResult['rows'], changedRowCount: 0}
-        : {rows: [], changedRowCount: statement.run(parameters).changes};
+      if (statement.reader) {
+        return {rows: statement.all(parameters) as SqlResult['rows']};
+      }
+      statement.run(parameters);
+      return {rows: []};
     },
     async close() {
       database.close();

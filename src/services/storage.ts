@@ -2,8 +2,6 @@ export type SqlValue = string | number | null;
 
 export interface SqlResult {
   rows: Array<Record<string, SqlValue>>;
-  /** Meaningful only after INSERT, UPDATE or DELETE. */
-  changedRowCount: number;
 }
 
 export interface SqlConnection {

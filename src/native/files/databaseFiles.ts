@@ -22,8 +22,8 @@ function createConnection(database: NitroSQLiteConnection): SqlConnection {
     async execute(sql, parameters = []) {
       const statement = database.executeAsync<Record<string, SqlValue>>(sql, [...parameters]);
       lastStatement = statement.catch(() => {});
-      const {rows, rowsAffected} = await statement;
-      return {rows: rows._array, changedRowCount: rowsAffected};
+      const {rows} = await statement;
+      return {rows: rows._array};
     },
 
     async close() {
