@@ -14,7 +14,7 @@ const INSIGHTS_STATES = [
   {view: 'Health', scenario: 'overload', text: 'Training rose quickly'},
   {view: 'Health', scenario: 'poor-form', text: 'You reach too far'},
   {view: 'Load', scenario: 'no-runs', text: 'After 3 runs in 4 weeks'},
-  {view: 'Load', scenario: 'two-runs', text: 'Your range appears with 3 runs'},
+  {view: 'Load', scenario: 'two-runs', text: 'A range needs 3 runs'},
   {view: 'Load', scenario: 'history', text: 'Weekly load'},
   {view: 'Load', scenario: 'overload', text: 'Take a rest day'},
   {view: 'Load', scenario: 'low-load', text: 'planned rest is a good reason'},

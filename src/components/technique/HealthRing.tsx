@@ -10,7 +10,7 @@ import {ProgressRing} from '../ProgressRing';
 
 export const RISK_LABELS: Record<RiskLevel, string> = {
   low: 'Low injury risk',
-  moderate: 'Moderate injury risk',
+  moderate: 'Moderate risk',
   high: 'High injury risk',
 };
 

@@ -29,7 +29,12 @@ function findAsymmetry(
 }
 
 export function findPronationAsymmetry(averages: TechniqueAverages): Asymmetry | null {
-  return findAsymmetry(averages, foot => foot.pronationDeg, MIN_PRONATION_DIFFERENCE_DEG);
+  // Rounded as each foot is displayed, so that the stated difference matches the two figures.
+  return findAsymmetry(
+    averages,
+    foot => Number(foot.pronationDeg.toFixed(1)),
+    MIN_PRONATION_DIFFERENCE_DEG,
+  );
 }
 
 export function findHeelStrikeAsymmetry(averages: TechniqueAverages): Asymmetry | null {

@@ -44,7 +44,7 @@ export interface TechniqueAverages extends FormMetrics {
   bothFeet: FootAverages | null;
 }
 
-export interface RunningStride {
+interface RunningStride {
   cadenceSpm: number;
   stepLengthCm: number;
   /** While running, so walk breaks do not lower it. */

@@ -29,8 +29,8 @@ const FOOT_WORDINGS: FootWording[] = [
   {
     metric: 'heelStrike',
     field: 'heelStrikePct',
-    describeIncrease: size => `made ${formatNumber(size)} more heel landings in 100`,
-    describeDecrease: size => `made ${formatNumber(size)} fewer heel landings in 100`,
+    describeIncrease: size => `landed heel first on ${formatNumber(size)}% more steps`,
+    describeDecrease: size => `landed heel first on ${formatNumber(size)}% fewer steps`,
     increaseTip: 'Keep landing under your hips as you tire.',
   },
 ];

@@ -15,9 +15,9 @@ export interface Finding {
 }
 
 /** The smallest change worth telling a runner: spm, ms, degrees, and percentage points. */
-export const MIN_CHANGES: Record<FindingMetric, number> = {
+const MIN_CHANGES: Record<FindingMetric, number> = {
   cadence: 4,
-  contact: 10,
+  contact: 12,
   pronation: 1.5,
   heelStrike: 15,
   balance: 1.5,
@@ -27,7 +27,7 @@ export function computeStrength(metric: FindingMetric, change: number): number {
   return Math.abs(change) / MIN_CHANGES[metric];
 }
 
-export interface FeetChange {
+interface FeetChange {
   /** "Your left foot" or "Both feet". */
   subject: string;
   change: number;

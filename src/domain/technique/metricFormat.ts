@@ -19,7 +19,7 @@ export const RATED_FIELDS: Record<TechniqueMetric, keyof FormMetrics> = {
   balance: 'balanceLeftPct',
 };
 
-export interface MetricText {
+interface MetricText {
   value: string;
   /** Absent when `value` needs no unit or contains it. */
   unit?: string;

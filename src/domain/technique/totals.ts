@@ -2,7 +2,7 @@ import {MIN_RUNNING_CADENCE_SPM} from '../gait/cadence';
 import type {FootSample, FootStrike, Sample} from '../model/sample';
 
 /** A step-weighted sum. Its mean is `sum` / `stepCount`. */
-export interface WeightedSum {
+interface WeightedSum {
   sum: number;
   stepCount: number;
 }

@@ -40,12 +40,12 @@ export function computeDistanceGuide(
   const {acuteDistanceM, range} = load;
   const jumpLimitM = MAX_LONGEST_RUN_FACTOR * Math.max(...distancesM);
   const isRestAdvised = load.status === 'loadHigh';
-  const remainingM = range === null ? jumpLimitM : range.maxM - acuteDistanceM;
-  // A week without running is no time for a long run. A full week without `loadHigh` is no reason
-  // to cut a run below the usual distance.
-  const normalDistanceM =
-    acuteDistanceM === 0 ? usualRunM : clampValue(remainingM, usualRunM, jumpLimitM);
-  const maxDistanceM = isRestAdvised ? EASY_RUN_FACTOR * usualRunM : normalDistanceM;
+  // A long run needs a range with room in it, and some running in the last week. A full week
+  // without `loadHigh` is no reason to cut a run below the usual distance.
+  const remainingM = range === null || acuteDistanceM === 0 ? 0 : range.maxM - acuteDistanceM;
+  const maxDistanceM = isRestAdvised
+    ? EASY_RUN_FACTOR * usualRunM
+    : clampValue(remainingM, usualRunM, jumpLimitM);
   return {isRestAdvised, maxDistanceM, jumpLimitM, acuteDistanceM, range};
 }
 
@@ -64,10 +64,7 @@ export function formatCompactDistanceRange(range: DistanceRange, units: Units): 
   return formatDistanceRange(range, units, isSmall ? 1 : 0);
 }
 
-export function getRangePosition(
-  distanceM: number,
-  range: DistanceRange,
-): 'below' | 'within' | 'above' {
+function getRangePosition(distanceM: number, range: DistanceRange): 'below' | 'within' | 'above' {
   if (distanceM < range.minM) {
     return 'below';
   }

@@ -17,7 +17,7 @@ export const LOAD_PENALTY_SCALES: Record<LoadPenaltyCode, PenaltyScale> = {
   loadLow: {threshold: 0.8, fullAt: 0.3, maxPoints: 30},
 };
 
-export type LoadStatus = 'needMoreRuns' | 'buildingBaseline' | 'balanced' | LoadPenaltyCode;
+type LoadStatus = 'needMoreRuns' | 'buildingBaseline' | 'balanced' | LoadPenaltyCode;
 
 export interface DistanceRange {
   minM: number;

@@ -32,7 +32,9 @@ function PaceResultBadge({paceResult}: {paceResult: PaceResult}): ReactElement {
 export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void}): ReactElement {
   const units = useUnits();
   const today = useToday();
-  const size = useIsNarrowScreen() ? 22 : 26;
+  const isNarrow = useIsNarrowScreen();
+  const badge = run.paceResult && <PaceResultBadge paceResult={run.paceResult} />;
+  const size = isNarrow ? 22 : 26;
   const pace = formatPace(computePaceSPerKm(run.distanceM, run.movingS), units);
   const cadence = formatNumber(getWeightedMean(run.technique.cadenceSpm));
   return (
@@ -44,11 +46,7 @@ export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void})
             {run.title}
           </Text>
         </View>
-        {run.paceResult ? (
-          <PaceResultBadge paceResult={run.paceResult} />
-        ) : (
-          <Icon name="chevron-right" size={13} color="textSecondary" />
-        )}
+        {badge && !isNarrow ? badge : <Icon name="chevron-right" size={13} color="textSecondary" />}
       </Row>
       <Row gap={SPACING.xs} align="flex-start">
         <Metric
@@ -61,6 +59,7 @@ export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void})
         <Metric label="Pace" value={pace} unit={`/${units}`} size={size} style={styles.column} />
         <Metric label="Cadence" value={cadence} unit="spm" size={size} style={styles.column} />
       </Row>
+      {badge && isNarrow && <Row>{badge}</Row>}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
 import type {DevicesState} from '../../store/devicesSlice';
 import type {ColorName} from '../../theme';
 
-export interface InsoleSummary {
+interface InsoleSummary {
   label: string;
   spokenLabel: string;
   icon: IconName;

@@ -54,7 +54,7 @@ function InsightsContent({
     return <HealthView health={health} insights={insights} />;
   }
   if (view === 'load' && hasRuns) {
-    return <LoadView insights={insights} />;
+    return <LoadView insights={insights} onStartRun={onStartRun} />;
   }
   const firstRunTitle = view === 'load' ? 'Need more runs' : 'No runs yet';
   return (

@@ -58,7 +58,7 @@ function RatioCard({load}: {load: TrainingLoad}): ReactElement | null {
   return (
     <InsightCard
       title={formatLoadRatio(ratio)}
-      subtitle="Your load in the last 7 days, against the last 4 weeks."
+      subtitle="The last 7 days against the last 4 weeks."
       trailing={<Badge {...STATUS_BADGES[status]} />}>
       <LabelledGauge scale={RATIO_SCALE} value={ratio} />
       <Row align="flex-start">
@@ -82,13 +82,18 @@ function RatioCard({load}: {load: TrainingLoad}): ReactElement | null {
   );
 }
 
-export function LoadView({insights: {load, weeks}}: {insights: Insights}): ReactElement {
+interface LoadViewProps {
+  insights: Insights;
+  onStartRun: () => void;
+}
+
+export function LoadView({insights: {load, weeks}, onStartRun}: LoadViewProps): ReactElement {
   return (
     <>
-      <RangeCard load={load} />
+      <RangeCard load={load} onStartRun={onStartRun} />
       <InsightCard
         title="Weekly load"
-        subtitle="Distance times effort: faster runs count for more."
+        subtitle="Distance × effort. Faster runs count more."
         trailing={<Text variant="detail">{formatCount(weeks.length, 'week')}</Text>}>
         <WeeklyLoadChart weeks={weeks} />
       </InsightCard>

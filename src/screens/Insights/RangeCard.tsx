@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Metric} from '../../components/Metric';
 import {Row} from '../../components/Row';
@@ -35,7 +36,12 @@ function RangeBar({distanceM, range}: {distanceM: number; range: DistanceRange})
   );
 }
 
-function RunProgress({load}: {load: TrainingLoad}): ReactElement {
+interface RangeCardProps {
+  load: TrainingLoad;
+  onStartRun: () => void;
+}
+
+function RunProgress({load, onStartRun}: RangeCardProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -48,14 +54,20 @@ function RunProgress({load}: {load: TrainingLoad}): ReactElement {
         ))}
       </Row>
       <Text variant="detail">
-        Your range appears with {MIN_RANGE_RUN_COUNT} runs in 4 weeks: {describeMissingRuns(load)}{' '}
-        to go.
+        {describeMissingRuns(load)} to go. A range needs {MIN_RANGE_RUN_COUNT} runs in 4 weeks.
       </Text>
+      <Button
+        label="Start a run"
+        icon="play"
+        variant="secondary"
+        onPress={onStartRun}
+        style={styles.action}
+      />
     </>
   );
 }
 
-export function RangeCard({load}: {load: TrainingLoad}): ReactElement {
+export function RangeCard({load, onStartRun}: RangeCardProps): ReactElement {
   const styles = useStyles();
   const units = useUnits();
   const {range, acuteDistanceM} = load;
@@ -65,7 +77,7 @@ export function RangeCard({load}: {load: TrainingLoad}): ReactElement {
         Recommended for the next 7 days
       </Text>
       {range === null ? (
-        <RunProgress load={load} />
+        <RunProgress load={load} onStartRun={onStartRun} />
       ) : (
         <>
           <Metric
@@ -85,6 +97,7 @@ export function RangeCard({load}: {load: TrainingLoad}): ReactElement {
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
     card: {gap: 6},
+    action: {marginTop: SPACING.xs},
     bar: {height: 18, justifyContent: 'center'},
     track: {height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.divider},
     range: {
