@@ -1,4 +1,3 @@
-import {BackHandler} from 'react-native';
 import {App} from '../../src/App';
 import {SessionController} from '../../src/tasks/session/sessionController';
 import {seedScenario} from '../scenarios/seedScenario';
@@ -55,8 +54,6 @@ async function startPreview(): Promise<void> {
   };
 }
 
-// A browser has no hardware back button, and react-native-web logs an error for each listener.
-BackHandler.addEventListener = () => ({remove: () => {}});
 // React Navigation would name the tab after the current route.
 Object.defineProperty(document, 'title', {get: () => 'Instep', set: () => {}});
 
