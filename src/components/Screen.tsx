@@ -1,5 +1,12 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ComponentRef, type ReactElement, type ReactNode, type Ref, useContext} from 'react';
+import {
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/services';
@@ -47,7 +54,13 @@ export function useBottomPadding(): number {
 
 /** A scrolling column of cards on the gradient. */
 export function Screen({title, header, footer, scrollRef, children}: ScreenProps): ReactElement {
+  const {colors} = useTheme();
   const bottomPadding = useBottomPadding();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A line marks where content scrolls under the footer.
+  const borderColor =
+    contentHeight > viewportHeight + SPACING.md ? colors.track : colors.transparent;
   return (
     <ScreenBackground>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -55,6 +68,8 @@ export function Screen({title, header, footer, scrollRef, children}: ScreenProps
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[
             styles.content,
             {paddingBottom: footer ? SPACING.md : bottomPadding},
@@ -66,7 +81,9 @@ export function Screen({title, header, footer, scrollRef, children}: ScreenProps
           )}
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, {paddingBottom: bottomPadding}]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, {paddingBottom: bottomPadding, borderColor}]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </ScreenBackground>
   );
@@ -75,5 +92,10 @@ export function Screen({title, header, footer, scrollRef, children}: ScreenProps
 const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
-  footer: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });
