@@ -20,7 +20,7 @@ const START_PENDING_M = 7;
 const START_GPS_ERROR = 8;
 
 // How much runners differ from the model, as standard deviations.
-const RUNNING_SCALE_SIGMA = 0.1;
+const RUNNING_SCALE_SIGMA = 0.13;
 const WALKING_SCALE_SIGMA = 0.15;
 const CONTACT_SLOPE_SIGMA = 0.2;
 const CADENCE_SLOPE_SIGMA = 0.3;

@@ -3,8 +3,7 @@ import {computeChord, type Chord, type TrackPoint} from './geometry';
 import {RollingMedian} from './rollingMedian';
 
 /** Medians ignore the runner's own turns and changes of speed, which are rare. */
-const JITTER_READING_COUNT = 45;
-const WANDER_READING_COUNT = 90;
+const READING_COUNT = 90;
 const MIN_READING_COUNT = 3;
 /** Receivers smooth their output over a few seconds, which hides noise at shorter lags. */
 const WANDER_LAG_S = 6;
@@ -16,8 +15,12 @@ const TWO_AXIS_MEDIAN = 1.386;
 const DEFAULT_DIFFUSION_M2_PER_S = 1;
 /** Keeps the filter's variances positive on a noise-free track. */
 const MIN_DIFFUSION_M2_PER_S = 1e-6;
-/** The error forgets itself within about this long, whatever accuracy the phone reports. */
-const MAX_CORRELATION_TIME_S = 15;
+/**
+ * The longest correlation time that each measure is trusted with, whatever accuracy the phone
+ * reports. Wander gets less, because part of it is the runner's own change of speed.
+ */
+const MAX_JITTER_CORRELATION_S = 60;
+const MAX_WANDER_CORRELATION_S = 15;
 /** The reported accuracy is a 68% radius (1.5 sigma), and is often optimistic. */
 const ACCURACY_PER_SIGMA = 1.2;
 
@@ -33,9 +36,12 @@ const MAX_CHORD_S = 10;
 export class GpsNoise {
   /** How fast the variance of the random walk grows. */
   diffusionM2PerS = DEFAULT_DIFFUSION_M2_PER_S;
+  private maxVarianceM2 = (DEFAULT_DIFFUSION_M2_PER_S * MAX_WANDER_CORRELATION_S) / 2;
   private accuracyM = Infinity;
-  private readonly jitter = new RollingMedian(JITTER_READING_COUNT);
-  private readonly wander = new RollingMedian(WANDER_READING_COUNT);
+  /** From the change of velocity between consecutive fixes. */
+  private readonly jitter = new RollingMedian(READING_COUNT);
+  /** From the change of speed between chords of `WANDER_LAG_S`. */
+  private readonly wander = new RollingMedian(READING_COUNT);
 
   /** `points` is a track without gaps. Its last point is new, and has the accuracy `accuracyM`. */
   addPoint(points: readonly TrackPoint[], accuracyM: number): void {
@@ -53,11 +59,11 @@ export class GpsNoise {
     // Lengths only: over this lag, a change of direction is usually a real bend.
     this.wander.addValue(computeDiffusion(longChords, 'lengthM'));
     if (this.jitter.count >= MIN_READING_COUNT) {
-      this.diffusionM2PerS = Math.max(
-        MIN_DIFFUSION_M2_PER_S,
-        this.jitter.getMedian() / TWO_AXIS_MEDIAN,
-        this.wander.getMedian() / ONE_AXIS_MEDIAN,
-      );
+      const jitter = Math.max(MIN_DIFFUSION_M2_PER_S, this.jitter.getMedian() / TWO_AXIS_MEDIAN);
+      const wander = this.wander.getMedian() / ONE_AXIS_MEDIAN;
+      this.diffusionM2PerS = Math.max(jitter, wander);
+      this.maxVarianceM2 =
+        Math.max(jitter * MAX_JITTER_CORRELATION_S, wander * MAX_WANDER_CORRELATION_S) / 2;
     }
   }
 
@@ -67,7 +73,7 @@ export class GpsNoise {
     return clampValue(
       (this.accuracyM / ACCURACY_PER_SIGMA) ** 2,
       this.diffusionM2PerS / 3,
-      (this.diffusionM2PerS * MAX_CORRELATION_TIME_S) / 2,
+      this.maxVarianceM2,
     );
   }
 
