@@ -36,12 +36,14 @@ export function useServerSync(): void {
       }
       return null;
     },
+    // A query without data ignores an invalidation during its fetch, which would lose the event.
+    initialData: null,
     staleTime: 0,
   });
   useEffect(
     () =>
       pushGateway.onMessage(({type}) => {
-        if (type === 'photoChanged') {
+        if (type === 'ready' || type === 'photoChanged') {
           queryClient.invalidateQueries({queryKey: PHOTO_SYNC_QUERY_KEY});
         }
       }),

@@ -15,6 +15,7 @@ import type {
 } from '../services/backgroundSession';
 import type {Permissions} from '../services/permissions';
 import {ListenerSet} from '../tasks/listenerSet';
+import {SerialQueue} from '../tasks/serialQueue';
 import {ANDROID_NOTIFICATION_DEFAULTS} from './notificationDefaults';
 import WakeLock from './specs/NativeWakeLock';
 
@@ -83,14 +84,8 @@ function createNotification(
 export function createBackgroundSession(permissions: Permissions): BackgroundSession {
   const actionListeners = new ListenerSet<[BackgroundAction]>();
   let service: ForegroundService | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** Orders the operations, so that an update in progress cannot restart a stopped service. */
-  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => {});
-    return result;
-  }
+  // Orders the operations, so that an update in progress cannot restart a stopped service.
+  const queue = new SerialQueue();
 
   async function handleEvent({type, detail}: Event): Promise<void> {
     const actionId = detail.pressAction?.id;
@@ -154,10 +149,10 @@ export function createBackgroundSession(permissions: Permissions): BackgroundSes
   return {
     async show(status) {
       if (Platform.OS === 'android') {
-        await enqueueOperation(() => showStatus(status));
+        await queue.enqueueOperation(() => showStatus(status));
       }
     },
-    stop: () => enqueueOperation(stopService),
+    stop: () => queue.enqueueOperation(stopService),
     onAction: listener => actionListeners.add(listener),
     isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
     openBatterySettings: () => notifee.openBatteryOptimizationSettings(),

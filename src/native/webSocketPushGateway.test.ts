@@ -33,18 +33,15 @@ test('the token is in the first message, not in the URL', () => {
   expect(sockets[0].send.mock.calls).toEqual([['{"token":"secret"}']]);
 });
 
-test.each(['photoChanged', 'accountDeleted'])('%s reaches the listener', type => {
+test.each(['ready', 'photoChanged', 'accountDeleted'])('%s reaches the listener', type => {
   sockets[0].onmessage({data: JSON.stringify({type})});
   expect(listener.mock.calls).toEqual([[{type}]]);
 });
 
-test.each(['{"type":"ready"}', '{"type":"futureEvent"}', 'null', '<html>', ''])(
-  'message %j is ignored',
-  data => {
-    sockets[0].onmessage({data});
-    expect(listener).not.toHaveBeenCalled();
-  },
-);
+test.each(['{"type":"futureEvent"}', 'null', '<html>', ''])('message %j is ignored', data => {
+  sockets[0].onmessage({data});
+  expect(listener).not.toHaveBeenCalled();
+});
 
 test('the retry delay doubles up to 60 s', () => {
   expect(Array.from({length: 8}, measureRetryDelayMs)).toEqual([

@@ -39,7 +39,8 @@ function connectToEvents(
       const type = parseEventType(data);
       if (type === 'ready') {
         failureCount = 0;
-      } else if (type === 'photoChanged' || type === 'accountDeleted') {
+      }
+      if (type === 'ready' || type === 'photoChanged' || type === 'accountDeleted') {
         onMessage({type});
       }
     };

@@ -1,7 +1,8 @@
 import type {Unsubscribe} from './unsubscribe';
 
 export interface PushMessage {
-  type: 'photoChanged' | 'accountDeleted';
+  /** `ready` follows each connection. Events from before it are not replayed. */
+  type: 'ready' | 'photoChanged' | 'accountDeleted';
 }
 
 export interface PushGateway {

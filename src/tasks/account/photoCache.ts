@@ -1,5 +1,6 @@
 import type {AccountApi} from '../../api/accountApi';
 import type {KeyValueStore} from '../../services/storage';
+import {SerialQueue} from '../serialQueue';
 
 interface CachedPhoto {
   dataUri: string;
@@ -9,6 +10,8 @@ interface CachedPhoto {
 /** A copy of the account's photo on the phone, so that it shows offline. */
 export class PhotoCache {
   private readonly key: string;
+  /** Keeps a slow download from overwriting the result of a later sync. */
+  private readonly queue = new SerialQueue();
 
   /** `keyPrefix` is the account's, so that Delete all data removes the copy. */
   constructor(
@@ -24,7 +27,11 @@ export class PhotoCache {
   }
 
   /** Downloads the photo only when the server's differs. Resolves the current photo. */
-  async syncPhoto(api: AccountApi): Promise<CachedPhoto | null> {
+  syncPhoto(api: AccountApi): Promise<CachedPhoto | null> {
+    return this.queue.enqueueOperation(() => this.updatePhoto(api));
+  }
+
+  private async updatePhoto(api: AccountApi): Promise<CachedPhoto | null> {
     const {photoUpdatedAt} = await api.getAccount();
     if (photoUpdatedAt === null) {
       await this.keyValueStore.removeMany([this.key]);
