@@ -15,7 +15,7 @@ import {temporaryFiles} from './files/temporaryFiles';
 import {Gradient} from './Gradient';
 import {createLocationSource} from './locationSource';
 import {createPermissions} from './permissions';
-import {screenLock} from './screenLock';
+import {createScreenLock} from './screenLock';
 import {secureStore} from './secureStore';
 import {systemClock} from './systemClock';
 import {createWebSocketPushGateway} from './webSocketPushGateway';
@@ -48,9 +48,9 @@ export function createNativeServices(): Services {
     locationSource: createLocationSource(systemClock),
     permissions,
     pushGateway: createWebSocketPushGateway(appInfo.apiBaseUrl),
-    screenLock,
+    screenLock: createScreenLock(),
     secureStore,
-    sensorSource: createBleSensorSource(),
+    sensorSource: createBleSensorSource(permissions),
     temporaryFiles,
   };
 }

@@ -29,7 +29,7 @@ const STATUS_BY_NATIVE_STATUS: Record<NativeStatus, PermissionStatus> = {
   unavailable: 'denied',
 };
 
-const FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS = 31;
+export const FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS = 31;
 
 /** A key of NSLocationTemporaryUsageDescriptionDictionary in Info.plist. */
 const PRECISE_LOCATION_PURPOSE_KEY = 'OutdoorRun';

@@ -1,8 +1,10 @@
 import {fromByteArray} from 'base64-js';
-import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {AppState, DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {HEART_RATE_SERVICE_UUID} from '../../domain/sensors/heartRate';
 import {INSOLE_SERVICE_UUIDS} from '../../domain/sensors/insoleProtocol';
 import {BATTERY_LEVEL, FIRMWARE_REVISION} from './gattProfiles';
+
+jest.mock('react-native-permissions', () => ({}));
 
 // The library's JavaScript is real. Only its native module is a mock.
 const nativeModule = {
@@ -35,6 +37,7 @@ const encodeError = errorCode => JSON.stringify({errorCode});
 const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 const createPendingPromise = () => new Promise(() => {});
 
+let permissions;
 let source;
 
 beforeEach(() => {
@@ -47,7 +50,13 @@ beforeEach(() => {
   nativeModule.readCharacteristicForDevice.mockRejectedValue(new Error(encodeError(302)));
   BleManager.sharedInstance = null;
   jest.replaceProperty(Platform, 'OS', 'android');
-  source = createBleSensorSource();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31);
+  jest
+    .spyOn(AppState, 'addEventListener')
+    .mockClear()
+    .mockReturnValue({remove: () => {}});
+  permissions = {check: jest.fn().mockResolvedValue('granted')};
+  source = createBleSensorSource(permissions);
 });
 
 test('the manager is not constructed before the first use', () => {
@@ -66,6 +75,35 @@ test.each([
   source.watchState(listener);
   await flushPromises();
   expect(listener.mock.calls).toEqual([[expectedState]]);
+});
+
+describe('watchState on Android without the Bluetooth permission', () => {
+  async function watchState() {
+    permissions.check.mockResolvedValue('requestable');
+    const listener = jest.fn();
+    source.watchState(listener);
+    await flushPromises();
+    return listener;
+  }
+
+  test('reports unauthorized although the radio is on', async () => {
+    expect((await watchState()).mock.calls).toEqual([['unauthorized']]);
+  });
+
+  test('reports the radio state once after the permission is granted', async () => {
+    const listener = await watchState();
+    permissions.check.mockResolvedValue('granted');
+    const [[, handleAppStateChange]] = AppState.addEventListener.mock.calls;
+    handleAppStateChange('background');
+    handleAppStateChange('active');
+    await flushPromises();
+    expect(listener.mock.calls).toEqual([['unauthorized'], ['on']]);
+  });
+
+  test('reports the radio state on API level 30, which connects without it', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(30);
+    expect((await watchState()).mock.calls).toEqual([['on']]);
+  });
 });
 
 describe('startScan', () => {

@@ -1,11 +1,14 @@
+import {Platform} from 'react-native';
 import {BleManager} from 'react-native-ble-plx';
+import type {Permissions} from '../../services/permissions';
 import type {SensorSource} from '../../services/sensorSource';
 import type {Unsubscribe} from '../../services/unsubscribe';
+import {FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS} from '../permissions';
 import {BleLink} from './bleLink';
 import {startBleScan} from './bleScan';
-import {watchBluetoothState} from './bleState';
+import {watchBluetoothState, watchStateOncePermitted} from './bleState';
 
-export function createBleSensorSource(): SensorSource {
+export function createBleSensorSource(permissions: Permissions): SensorSource {
   const linksByBleId = new Map<string, BleLink>();
   let manager: BleManager | undefined;
   let stopScan: Unsubscribe | undefined;
@@ -17,7 +20,11 @@ export function createBleSensorSource(): SensorSource {
   }
 
   return {
-    watchState: listener => watchBluetoothState(getManager(), listener),
+    watchState: listener =>
+      // Earlier versions need a permission to scan, but none to connect.
+      Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_BLUETOOTH_PERMISSIONS
+        ? watchStateOncePermitted(getManager(), permissions, listener)
+        : watchBluetoothState(getManager(), listener),
 
     startScan(listener) {
       stopScan?.();
