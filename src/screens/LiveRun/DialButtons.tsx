@@ -18,7 +18,15 @@ export function MuteButton(): ReactElement {
     },
     [cues, store],
   );
-  useEffect(() => () => setMuted(false), [setMuted]);
+  useEffect(
+    () => () => {
+      // Android also unmounts the screen during a run, when it destroys the activity.
+      if (store.getState().liveRun === null) {
+        setMuted(false);
+      }
+    },
+    [setMuted, store],
+  );
   return (
     <RoundButton
       icon={isMuted ? 'volume-xmark' : 'volume-high'}

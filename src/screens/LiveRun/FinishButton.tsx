@@ -55,6 +55,8 @@ export function FinishButton({size, ringSize, isBusy, onFinish}: FinishButtonPro
         aria-busy={isBusy}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onFinish()}
+        // VoiceOver's double tap does not trigger the `activate` action.
+        onAccessibilityTap={() => onFinish()}
         style={styles.button}>
         <AnimatedRing
           progress={progress}

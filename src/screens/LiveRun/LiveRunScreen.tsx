@@ -74,6 +74,8 @@ export function LiveRunScreen({navigation}: RootScreenProps<'LiveRun'>): ReactEl
       />
       <ScrollView
         alwaysBounceVertical={false}
+        // The treadmill sheet is a descendant, and the default would capture its first tap.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.figures, isCompact && styles.compactFigures]}>
         <PaceDial run={run} isCompact={isCompact} />
         <Row gap={0}>

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {memo, type ReactElement, useState} from 'react';
+import {type ComponentProps, memo, type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Row} from '../../components/Row';
@@ -9,6 +9,8 @@ import {isShortRun} from '../../domain/recording/shortRun';
 import {SPACING} from '../../theme';
 import {FinishButton} from './FinishButton';
 import {RoundButton} from './RoundButton';
+
+type SheetName = 'discard' | 'saveFailed';
 
 interface RunControlsProps {
   isPaused: boolean;
@@ -20,14 +22,16 @@ interface RunControlsProps {
 function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElement {
   const {recorder, store} = useAccount();
   const bottomPadding = useBottomPadding();
-  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  const finishing = useMutation({mutationFn: () => recorder.finish(), onSuccess: onEnded});
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const finishing = useMutation({
+    mutationFn: () => recorder.finish(),
+    onSuccess: leaveRun,
+    onError: () => setOpenSheet('saveFailed'),
+  });
   const discarding = useMutation({
     mutationFn: () => recorder.discard(),
-    onSuccess: () => {
-      setIsAskingToDiscard(false);
-      onEnded(null);
-    },
+    onSuccess: () => leaveRun(null),
   });
   const mainSize = isCompact ? 64 : 80;
   const sideSize = isCompact ? 48 : 60;
@@ -36,16 +40,43 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
     recorder.pause();
     if (isShortRun(store.getState().liveRun?.sample ?? null)) {
       discarding.reset();
-      setIsAskingToDiscard(true);
+      setOpenSheet('discard');
     } else {
       finishing.mutate();
     }
   }
 
-  function keepRun(): void {
-    setIsAskingToDiscard(false);
-    finishing.mutate();
+  function leaveRun(runId: string | null): void {
+    closeSheet();
+    onEnded(runId);
   }
+
+  const sheets: Record<SheetName, ComponentProps<typeof ConfirmSheet>> = {
+    discard: {
+      title: 'Discard?',
+      message: 'This run is very short. Discarding deletes its time, distance and steps for good.',
+      confirmLabel: 'Discard run',
+      cancelLabel: 'Keep run',
+      isBusy: discarding.isPending,
+      isConfirmDisabled: finishing.isPending,
+      error: discarding.isError
+        ? {title: 'We couldn’t discard it', detail: 'Please try again.'}
+        : null,
+      onConfirm: () => discarding.mutate(),
+      onCancel: () => finishing.mutate(),
+    },
+    saveFailed: {
+      title: 'We couldn’t save your run',
+      message:
+        'It’s paused, and nothing is lost. Keep Instep open, free up some storage on your phone, then try again.',
+      confirmLabel: 'Try again',
+      cancelLabel: 'Back to the run',
+      isDestructive: false,
+      isBusy: finishing.isPending,
+      onConfirm: () => finishing.mutate(),
+      onCancel: closeSheet,
+    },
+  };
 
   return (
     <Row gap={0} style={[styles.controls, {paddingBottom: bottomPadding - SPACING.xs}]}>
@@ -77,34 +108,8 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
           onFinish={requestFinish}
         />
       </View>
-      {isAskingToDiscard && (
-        <ConfirmSheet
-          title="Discard?"
-          message="This run is very short. Discarding deletes its time, distance and steps for good."
-          confirmLabel="Discard run"
-          cancelLabel="Keep run"
-          isBusy={discarding.isPending}
-          error={
-            discarding.isError
-              ? {title: 'We couldn’t discard it', detail: 'Please try again.'}
-              : null
-          }
-          onConfirm={() => discarding.mutate()}
-          onCancel={keepRun}
-          onClose={() => setIsAskingToDiscard(false)}
-        />
-      )}
-      {finishing.isError && (
-        <ConfirmSheet
-          title="We couldn’t save your run"
-          message="It’s paused, and nothing is lost. Keep Instep open, free up some storage on your phone, then try again."
-          confirmLabel="Try again"
-          cancelLabel="Back to the run"
-          isDestructive={false}
-          onConfirm={() => finishing.mutate()}
-          onCancel={finishing.reset}
-        />
-      )}
+      {/* One sheet serves both: iOS cannot present a modal while it dismisses another. */}
+      {openSheet && <ConfirmSheet {...sheets[openSheet]} onClose={closeSheet} />}
     </Row>
   );
 }
