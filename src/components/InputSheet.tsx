@@ -1,10 +1,14 @@
-import {type ComponentProps, type ReactElement, useState} from 'react';
+import {type ComponentProps, type ComponentRef, type ReactElement, useRef, useState} from 'react';
+import {Platform, type TextInput} from 'react-native';
 import type {ParseResult} from '../domain/input/parseResult';
 import {Button} from './Button';
 import {type Message, Notice, SaveFailureNotice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {TextField} from './TextField';
+
+/** Android opens no keyboard until the modal's window has focus, which follows `onShow`. */
+const ANDROID_FOCUS_DELAY_MS = 150;
 
 interface InputSheetProps<Value> {
   title: string;
@@ -32,6 +36,8 @@ export function InputSheet<Value>({
   saveLabel = 'Save',
   saveError,
 }: InputSheetProps<Value>): ReactElement {
+  const isAndroid = Platform.OS === 'android';
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [phase, setPhase] = useState<'editing' | 'saving' | 'saveFailed' | 'confirmingDiscard'>(
@@ -53,6 +59,10 @@ export function InputSheet<Value>({
     }
   }
 
+  function scheduleFocus(): void {
+    setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+  }
+
   function changeText(newText: string): void {
     setText(newText);
     setError(null);
@@ -62,10 +72,12 @@ export function InputSheet<Value>({
   return (
     <Sheet
       title={title}
+      onShow={isAndroid ? scheduleFocus : undefined}
       onClose={text === initialText ? onClose : () => setPhase('confirmingDiscard')}>
       {description && <Text color="textSecondary">{description}</Text>}
       <TextField
-        autoFocus
+        ref={inputRef}
+        autoFocus={!isAndroid}
         selectTextOnFocus={!field.multiline}
         onSubmitEditing={field.multiline ? undefined : saveText}
         {...field}

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {RADIUS, SPACING, type Tone, TONE_COLORS, useTheme} from '../theme';
 import {Card} from './Card';
 import {Icon, type IconName, IconTile} from './Icon';
@@ -25,6 +26,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const {colors} = useTheme();
   const {foreground, background} = TONE_COLORS[tone];
+  useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
     <Row
       accessible

@@ -11,11 +11,12 @@ interface SheetProps {
   title: string;
   /** Called by the close button, a tap outside, and Android's back button. */
   onClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({title, onClose, children}: SheetProps): ReactElement {
+export function Sheet({title, onClose, onShow, children}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -26,6 +27,7 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
+      onShow={onShow}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,11 +1,13 @@
-import {type ReactElement, useState} from 'react';
+import {type ComponentRef, type ReactElement, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles, FONTS, RADIUS, SPACING, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   icon?: IconName;
   unit?: string;
@@ -53,6 +55,7 @@ export function TextField({
 /** The reason for refusing an input, on its own background so that it is legible on the gradient. */
 export function FieldError({error}: {error?: string | null}): ReactElement | null {
   const styles = useStyles();
+  useAnnouncement(error);
   if (!error) {
     return null;
   }

@@ -33,7 +33,8 @@ export function RepeatIntervalRow({intervalS, onChange}: RepeatIntervalRowProps)
         trailing={<Badge label={formatInterval(intervalS)} />}
       />
       <Slider
-        aria-label={TITLE}
+        // The library passes its props to the native view, which does not know `aria-label`.
+        accessibilityLabel={TITLE}
         aria-valuemin={INTERVAL_RANGE_S.min}
         aria-valuemax={INTERVAL_RANGE_S.max}
         aria-valuenow={intervalS}
