@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from './support/fixtures';
 import {openInsights} from './support/insights';
-import {getButton, startRun} from './support/runActions';
+import {startRun} from './support/runActions';
+import {getButton} from './support/steps';
 
 async function readCurrentWeekLoad(page: Page): Promise<number> {
   const summary = await page.getByRole('img', {name: /^Weekly load/}).getAttribute('aria-label');
@@ -84,4 +85,24 @@ test('with a high load, Run setup suggests rest and leaves Start enabled', async
 
   await expect(page.getByText(/^Rest, or up to \d\.\d km easy$/)).toBeVisible();
   await expect(getButton(page, 'Start')).toBeEnabled();
+});
+
+test('the selected view survives a visit to another tab', async ({app, page}) => {
+  await app.open('two-runs');
+  await openInsights(app, page, 'Load');
+  await app.openTab('Home');
+  await app.openTab('Insights');
+
+  await expect(page.getByRole('radio', {name: 'Load'})).toBeChecked();
+});
+
+test('a Home card opens its view again after another view was selected', async ({app, page}) => {
+  await app.open('two-runs');
+  const ring = page.getByRole('button', {name: /^Running Health/});
+  await ring.click();
+  await page.getByRole('radio', {name: 'Load'}).click();
+  await app.openTab('Home');
+  await ring.click();
+
+  await expect(page.getByRole('radio', {name: 'Health'})).toBeChecked();
 });

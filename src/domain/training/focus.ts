@@ -28,7 +28,7 @@ export function selectFormFocus({metrics}: TechniqueReport): FormFocus | null {
       topic: 'technique',
       needsWork: false,
       title: 'Focus: keep your form',
-      detail: 'Your technique looks good over the last 30 days.',
+      detail: 'Your technique is looking good.',
       runningTip: 'Stay tall and relaxed, with quick, quiet steps.',
     };
   }
@@ -50,7 +50,7 @@ export function selectFocus(health: HealthScore | null, formFocus: FormFocus | n
   const factors = health?.factors ?? [];
   const loadHigh = factors.find(({code}) => code === 'loadHigh');
   if (loadHigh !== undefined) {
-    const detail = `The last 7 days were ${loadHigh.measurement}.`;
+    const detail = `Your load is ${loadHigh.measurement}.`;
     return {topic: 'load', needsWork: true, title: 'Focus: ease off for a few days', detail};
   }
   if (factors[0]?.code === 'loadLow' && factors[0].severity >= MIN_LOAD_LOW_FOCUS_POINTS) {

@@ -1,4 +1,4 @@
-import {type ComponentRef, type ReactElement, useEffect, useRef} from 'react';
+import {type ComponentRef, type ReactElement, useEffect, useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
 import type {IconName} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
@@ -19,8 +19,7 @@ const SEGMENTS: Array<Segment<InsightsView>> = [
 const EMPTY_STATES: Record<InsightsView, {icon: IconName; message: string}> = {
   technique: {
     icon: 'shoe-prints',
-    message:
-      'One run shows your cadence, step length, foot strike, pronation and balance over the last 30 days.',
+    message: 'One run shows your cadence, step length, foot strike, pronation and balance.',
   },
   health: {
     icon: 'heart-pulse',
@@ -72,20 +71,18 @@ export function InsightsScreen({
   navigation,
   route: {params},
 }: TabScreenProps<'Insights'>): ReactElement {
-  const view = params?.view ?? 'technique';
+  const [view, setView] = useState(params?.view ?? 'technique');
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The tab stays mounted, so a link from Home would otherwise open at the old scroll position.
+  // A link from Home opens its view at the top. The tab bar passes no `params`, and changes nothing.
   useEffect(() => {
-    scrollRef.current?.scrollTo({y: 0, animated: false});
+    if (params) {
+      setView(params.view);
+      scrollRef.current?.scrollTo({y: 0, animated: false});
+    }
   }, [params]);
   return (
     <Screen title="Insights" scrollRef={scrollRef}>
-      <SegmentedControl
-        label="Insights view"
-        segments={SEGMENTS}
-        value={view}
-        onChange={nextView => navigation.setParams({view: nextView})}
-      />
+      <SegmentedControl label="Insights view" segments={SEGMENTS} value={view} onChange={setView} />
       <InsightsContent view={view} onStartRun={() => navigation.navigate('Run')} />
     </Screen>
   );
