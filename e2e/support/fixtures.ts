@@ -11,7 +11,12 @@ function isApiRequestLog(message: ConsoleMessage): boolean {
   );
 }
 
-/** Every test fails on an uncaught exception, or on a console error that it has not allowed. */
+const LEAKED_VALUE_PATTERN = /\b(undefined|null|NaN|Infinity)\b|\[object /;
+
+/**
+ * Every test fails on an uncaught exception, on a console error that it has not allowed, and on a
+ * raw JavaScript value in the final screen's text.
+ */
 export const test = baseTest.extend<{app: AppDriver}>({
   app: [
     async ({page}, provideFixture) => {
@@ -26,6 +31,9 @@ export const test = baseTest.extend<{app: AppDriver}>({
       await provideFixture(app);
       const unexpectedErrors = errors.filter(error => !app.isErrorAllowed(error));
       expect(unexpectedErrors, 'console and page errors').toEqual([]);
+      await expect(page.locator('body')).not.toContainText(LEAKED_VALUE_PATTERN, {
+        useInnerText: true,
+      });
     },
     {auto: true},
   ],

@@ -6,7 +6,7 @@ import {useUnits} from '../../contexts/account';
 import {useServices} from '../../contexts/services';
 import {clampValue} from '../../domain/arithmetic';
 import type {Split} from '../../domain/model/run';
-import {convertPaceFromUnits, METRES_PER_UNIT} from '../../domain/units/conversion';
+import {convertPaceFromUnits} from '../../domain/units/conversion';
 import {formatDistance, formatNumber, formatPace} from '../../domain/units/format';
 import {SPACING, useTheme} from '../../theme';
 import {SummaryCard} from './SummaryCard';
@@ -17,8 +17,9 @@ const MIN_SPLIT_DISTANCE_M = 10;
 const BAR_EXPONENT = 4;
 const MIN_BAR_PCT = 12;
 
+/** Includes a last split that is a few metres short, which would be listed as "1.00". */
 function isWholeSplit(split: Split): boolean {
-  return split.distanceM > METRES_PER_UNIT[split.unit] - 1;
+  return formatDistance(split.distanceM, split.unit) === '1.00';
 }
 
 export function SplitsCard({splits}: {splits: Split[]}): ReactElement | null {

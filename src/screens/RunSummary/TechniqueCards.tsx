@@ -51,7 +51,7 @@ export function TechniqueCard({technique}: {technique: TechniqueAverages}): Reac
         return (
           <Row accessible key={metric} gap={SPACING.sm} testID={`technique-${metric}`}>
             <Text style={styles.name}>{METRIC_NAMES[metric]}</Text>
-            <Numeral size={18}>{`${value} ${unit}`.trim()}</Numeral>
+            <Numeral size={18}>{unit ? `${value} ${unit}` : value}</Numeral>
             <View style={styles.rating}>
               <RatingBadge rating={rateMetric(metric, technique)} />
             </View>

@@ -10,7 +10,7 @@ import {useAccount, useProfile} from '../../contexts/account';
 export function ProfileCard({onPress}: {onPress: () => void}): ReactElement {
   const {email} = useAccount();
   const {heightCm, weightKg, maxHr} = useProfile();
-  const summary = `${heightCm} cm · ${weightKg} kg${maxHr === null ? '' : ` · max ${maxHr} bpm`}`;
+  const summary = `${heightCm} cm · ${weightKg} kg${maxHr === null ? '' : ` · max\u00a0${maxHr}\u00a0bpm`}`;
   return (
     <Card onPress={onPress} label={`Profile: ${email}, ${summary}`}>
       <Row>
