@@ -15,6 +15,7 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 8
@@ -40,6 +41,13 @@ class DatabaseSettings(BaseSettings):
     def validate_database_url(cls, value: SecretStr) -> SecretStr:
         if not value.get_secret_value().startswith(("postgresql://", "postgres://")):
             raise ValueError("must start with postgresql://")
+        try:
+            make_url(value.get_secret_value())
+        except ArgumentError:
+            # The text of this error can quote the password.
+            raise ValueError(
+                "must have the form postgresql://USER:PASSWORD@HOST:PORT/NAME"
+            ) from None
         return value
 
     @property

@@ -69,6 +69,22 @@ def test_first_request_after_a_database_outage_succeeds(api, token, database_pro
     assert api.get_account(token).status_code == 200
 
 
+def test_unresponsive_database_gives_503(api, token, database_proxy):
+    database_proxy.pause()
+    assert get_error(api.get_account(token)) == (503, "databaseUnavailable")
+
+
+def test_blocked_query_gives_503(api, token, database):
+    with database.lock_table("accounts"):
+        assert get_error(api.get_account(token)) == (503, "databaseUnavailable")
+
+
+def test_first_request_after_a_query_timeout_succeeds(api, token, database):
+    with database.lock_table("accounts"):
+        api.get_account(token)
+    assert api.get_account(token).status_code == 200
+
+
 def test_server_started_during_a_database_outage_recovers(
     database_proxy, proxied_database_url, start_api
 ):

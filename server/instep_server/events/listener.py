@@ -6,7 +6,7 @@ from uuid import UUID
 
 import psycopg
 
-from instep_server.database import CONNECTION_PARAMETERS
+from instep_server.database import build_connection_parameters
 from instep_server.errors import DatabaseUnavailableError
 from instep_server.events.notifications import NOTIFICATION_CHANNEL, Notification
 from instep_server.settings import Settings
@@ -24,7 +24,7 @@ class NotificationListener:
     """Distributes notifications from one LISTEN connection to this process's subscribers."""
 
     def __init__(self, settings: Settings) -> None:
-        self._database_url = settings.database_url
+        self._connection_parameters = build_connection_parameters(settings)
         self._queues_by_account: dict[UUID, set[NotificationQueue]] = {}
         self._connected = asyncio.Event()
 
@@ -58,7 +58,7 @@ class NotificationListener:
 
     async def _dispatch_notifications(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._database_url.get_secret_value(), autocommit=True, **CONNECTION_PARAMETERS
+            autocommit=True, **self._connection_parameters
         ) as connection:
             await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             self._connected.set()

@@ -29,15 +29,20 @@ class Database:
         return self.fetch_value(statement.bindparams(substring=substring))
 
     @contextmanager
+    def lock_table(self, table_name):
+        with self.engine.connect() as connection:
+            connection.execution_options(isolation_level="READ COMMITTED")
+            connection.execute(text(f"LOCK TABLE {table_name}"))
+            yield
+
+    @contextmanager
     def block_broker_poll(self):
         """Lock the broker's table, and yield once a worker's query waits for the lock."""
         waiting_count = text(
             "SELECT count(*) FROM pg_locks WHERE relation = 'kombu_message'::regclass "
             "AND NOT granted"
         )
-        with self.engine.connect() as connection:
-            connection.execution_options(isolation_level="READ COMMITTED")
-            connection.execute(text("LOCK TABLE kombu_message"))
+        with self.lock_table("kombu_message"):
             wait_until(lambda: self.fetch_value(waiting_count))
             yield
 

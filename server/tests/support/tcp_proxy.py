@@ -12,6 +12,8 @@ class TcpProxy:
         self.port = find_free_port()
         self._open_upstream = open_upstream
         self._writers = set()
+        self._forwarding = asyncio.Event()
+        self._forwarding.set()
         self._loop = asyncio.new_event_loop()
         self._thread = threading.Thread(target=self._loop.run_forever)
 
@@ -33,11 +35,16 @@ class TcpProxy:
         """Refuse new connections and cut the open ones."""
         self._run(self._close_sockets())
 
+    def pause(self):
+        """Keep accepting connections and data, but forward nothing until `stop`."""
+        self._loop.call_soon_threadsafe(self._forwarding.clear)
+
     def _run(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result()
 
     async def _close_sockets(self):
         self._server.close()
+        self._forwarding.set()
         while relay_tasks := asyncio.all_tasks() - {asyncio.current_task()}:
             while self._writers:
                 self._writers.pop().transport.abort()
@@ -54,5 +61,6 @@ class TcpProxy:
     async def _copy_bytes(self, reader, writer):
         with suppress(ConnectionError):
             while chunk := await reader.read(65536):
+                await self._forwarding.wait()
                 writer.write(chunk)
         writer.close()
