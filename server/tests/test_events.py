@@ -1,9 +1,10 @@
 import json
-from datetime import timedelta
+from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 
-from instep_server.auth import tokens
+from instep_server.auth.tokens import TOKEN_LIFETIME
 from instep_server.events import stream
 from tests.support.api_client import OTHER_EMAIL, receive_event
 from tests.support.helpers import encode_image, receive_close_code
@@ -79,7 +80,8 @@ def test_sign_out_keeps_the_connection_of_another_phone(api, token):
         assert receive_event(websocket) == PHOTO_CHANGED
 
 
-def test_token_expiry_closes_an_open_connection_with_4401(api, monkeypatch):
-    monkeypatch.setattr(tokens, "TOKEN_LIFETIME", timedelta(seconds=5))
-    with api.subscribe_to_events(api.sign_in()) as websocket:
+def test_token_expiry_closes_an_open_connection_with_4401(api, token, monkeypatch):
+    expires_at = datetime.now(UTC) + TOKEN_LIFETIME
+    monkeypatch.setattr(stream, "datetime", Mock(now=Mock(return_value=expires_at)))
+    with api.subscribe_to_events(token) as websocket:
         assert receive_close_code(websocket) == 4401
