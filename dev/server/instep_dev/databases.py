@@ -17,6 +17,10 @@ SERVER_DIRECTORY = ROOT_DIRECTORY / "server"
 # With no host and no user, libpq uses the local socket and the current user.
 DEFAULT_DATABASE_URL = "postgresql:///instep"
 CONNECT_TIMEOUT_S = 3
+SETUP_HINT = (
+    "Cannot use PostgreSQL; start it and give your user a role with CREATEDB "
+    "(see docs/server.md), or set DATABASE_URL."
+)
 
 
 def get_database_url() -> str:
@@ -33,7 +37,7 @@ def execute_admin_statement(database_url: str, statement: str) -> None:
             connection.execute(sql.SQL(statement).format(name))
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
-        raise SystemExit(f"Cannot use PostgreSQL; start it or set DATABASE_URL. {reason}") from None
+        raise SystemExit(f"{SETUP_HINT} {reason}") from None
 
 
 def ensure_database(database_url: str) -> None:
