@@ -1,10 +1,9 @@
 import {computeCalibration} from '../../src/domain/distance/calibration';
+import {METRES_PER_DEGREE} from '../../src/domain/distance/geometry';
 import {MotionTracker, type MotionTrackerOptions} from '../../src/domain/distance/motionTracker';
 import type {Foot} from '../../src/domain/model/device';
 import type {LocationFix, Sample} from '../../src/domain/model/sample';
 import type {StepFrame} from '../../src/domain/sensors/insoleProtocol';
-
-const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
 type MotionSample = Omit<Sample, 'hr'>;
 

@@ -1,4 +1,4 @@
-const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
+export const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
 export interface TrackPoint {
   lat: number;
