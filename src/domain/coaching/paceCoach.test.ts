@@ -70,8 +70,48 @@ test('a brief slowdown that is already over gives no pace cue', () => {
   expect(startRun().runFor(60, 360).runFor(8, 600).runFor(60, 360).listCues('pace')).toEqual([]);
 });
 
-test.each([390, 450, 700])('a lasting slowdown to %i s/km is announced within 33 s', paceSPerKm => {
-  expect(startRun().runFor(60, 360).runFor(33, paceSPerKm).listCues('pace')).toHaveLength(1);
+test.each([
+  [390, '72 tooSlow'],
+  [330, '71 tooFast'],
+])('a change to %i s/km is announced as the 30 s pace leaves the band', (paceSPerKm, expected) => {
+  expect(startRun().runFor(60, 360).runFor(30, paceSPerKm).listCues('pace')).toEqual([expected]);
+});
+
+test.each([450, 700])('a sharp slowdown to %i s/km is announced after 9 s', paceSPerKm => {
+  expect(startRun().runFor(60, 360).runFor(30, paceSPerKm).listCues('pace')).toEqual([
+    '69 tooSlow',
+  ]);
+});
+
+test('the 30 s of moving time continue across a stop', () => {
+  const run = startRun().runFor(20, 390).standFor(15).runFor(10, 390);
+  expect(run.listCues('pace')).toEqual(['45 tooSlow']);
+});
+
+test('braking for a stop and moving off again leave the status on target', () => {
+  const run = startRun().runFor(60, 360).runFor(8, 600).standFor(40).runFor(4, 550).runFor(6, 360);
+  expect(getPaceStatus(run)).toBe('onTarget');
+});
+
+test('a brief slowdown gives no pace cue while the 10 s pace is still catching up', () => {
+  const run = startRun().runFor(60, 360).runFor(8, 600).runFor(5, 360, {paceSPerKm: 480});
+  expect(run.listCues('pace')).toEqual([]);
+});
+
+test('uneven braking for a stop gives no pace cue', () => {
+  const run = startRun().runFor(60, 360).runFor(3, 600).runFor(1, 390).runFor(2, 900).standFor(5);
+  expect(run.listCues('pace')).toEqual([]);
+});
+
+test('a repeat that falls due at a stop waits until the runner has moved off', () => {
+  const run = startRun().runFor(40, 390).standFor(60).runFor(20, 390);
+  expect(run.listCues('pace')).toEqual(['30 tooSlow', '109 tooSlow']);
+});
+
+test('a pause resets the back-off', () => {
+  const run = startRun().runFor(250, 390);
+  run.coach.restartAfterPause();
+  expect(run.runFor(30, 390).listCues('pace').at(-1)).toBe('280 tooSlow');
 });
 
 test('a walk break gets one cue', () => {

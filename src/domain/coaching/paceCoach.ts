@@ -5,16 +5,13 @@ import type {Sample} from '../model/sample';
 import {isRunningSample} from '../technique/totals';
 import {isDisplayablePace} from '../units/pace';
 import {createPaceCue, getPaceAdvice, PaceCueSchedule} from './paceCues';
-import {
-  classifyPace,
-  isAccelerating,
-  isBraking,
-  PaceStatusTracker,
-  type PaceStatus,
-} from './paceStatus';
+import {classifyPace, PaceStatusTracker, type PaceStatus} from './paceStatus';
 
 /** Walking this much slower than the target is deliberate, and gets one cue. */
 const WALK_BREAK_PACE_RATIO = 1.25;
+
+/** A larger ratio of the rolling to the current pace means that the runner is speeding up. */
+const ACCELERATING_PACE_RATIO = 1.08;
 
 /** `settling`: the 30 s window is filling. `measuring`: GPS has not yet established the scale. */
 export type LivePaceStatus = PaceStatus | 'settling' | 'measuring' | 'standing';
@@ -78,6 +75,7 @@ export class PaceCoach {
 
   restartAfterPause(): void {
     this.tracker.restartWindow();
+    this.schedule.resetBackoff();
     this.feedback = {status: 'settling', advice: null};
   }
 
@@ -92,11 +90,11 @@ export class PaceCoach {
     rollingPaceSPerKm: number,
   ): boolean {
     const {targetPaceS, tolerancePct} = this.goal;
+    const isAccelerating = rollingPaceSPerKm > ACCELERATING_PACE_RATIO * currentPaceSPerKm;
+    const paces = [this.tracker.getLatestPaceSPerKm(), currentPaceSPerKm, rollingPaceSPerKm];
     return (
-      !isBraking(currentPaceSPerKm, rollingPaceSPerKm) &&
-      !(status === 'tooSlow' && isAccelerating(currentPaceSPerKm, rollingPaceSPerKm)) &&
-      classifyPace(currentPaceSPerKm, targetPaceS, tolerancePct) === status &&
-      classifyPace(rollingPaceSPerKm, targetPaceS, tolerancePct) === status
+      !(status === 'tooSlow' && isAccelerating) &&
+      paces.every(pace => pace !== null && classifyPace(pace, targetPaceS, tolerancePct) === status)
     );
   }
 

@@ -94,6 +94,10 @@ export class PaceCueSchedule {
     return status !== 'onTarget' && elapsedS >= Math.min(backoffS, MAX_BACKOFF_INTERVAL_S);
   }
 
+  resetBackoff(): void {
+    this.repeatCount = 0;
+  }
+
   recordAnnouncement(status: PaceStatus, t: number): void {
     this.repeatCount = this.isRepeat(status) ? this.repeatCount + 1 : 0;
     this.announcedStatus = status;

@@ -25,8 +25,9 @@ describe('a pace goal', () => {
   });
 
   test('onTargetPct is the share of rated seconds', () => {
-    const {samples} = new CoachedRun().runFor(60, 360).standFor(5).runFor(65, 400);
-    expect(computePaceResult(goal, samples).onTargetPct).toBe(50);
+    const {samples} = new CoachedRun().runFor(60, 360).standFor(5).runFor(31, 390);
+    // Rated from 30 s: 31 seconds, then 11 more until the 30 s pace passes 370.8 s/km.
+    expect(computePaceResult(goal, samples).onTargetPct).toBeCloseTo((100 * 42) / 62);
   });
 
   test('a run without samples is missed, with no figures', () => {
