@@ -1,5 +1,6 @@
 import {buildTrainingRun, HEIGHT_CM} from '../../../dev/testing/trainingRuns';
 import {generateSamples} from '../../../dev/simulator/generateSamples';
+import {clampValue} from '../arithmetic';
 import type {Sample} from '../model/sample';
 import {computeTechniqueAverages} from './averages';
 import {computeExpectedCadenceSpm, computeExpectedStepLengthCm} from './expectedForm';
@@ -46,6 +47,24 @@ test.each([
     cadenceSpm: sample.t <= 60 ? 170 : cadenceSpm,
   }));
   expect(averageSamples(samples).cadenceSpm).toBeCloseTo(expectedSpm);
+});
+
+test('the seconds whose cadence window overlaps a walk break are left out', () => {
+  const samples = runningSamples.map(sample => {
+    const windowWalkingS = clampValue(Math.min(sample.t - 40, 90 - sample.t), 0, 10);
+    return {...sample, cadenceSpm: 167 - 5.7 * windowWalkingS};
+  });
+  expect(averageSamples(samples).cadenceSpm).toBe(167);
+});
+
+test('a jog that hovers at 135 spm keeps its running seconds', () => {
+  const samples = runningSamples.map(sample => ({...sample, cadenceSpm: 134 + 2 * (sample.t % 2)}));
+  expect(averageSamples(samples).cadenceSpm).toBe(136);
+});
+
+test('timestamp rounding does not put a cadence of 155 spm under 155', () => {
+  const samples = runningSamples.map(sample => ({...sample, cadenceSpm: 154.998}));
+  expect(averageSamples(samples).cadenceSpm).toBe(155);
 });
 
 test('a run with one insole has no balance and no averages for the other foot', () => {

@@ -89,6 +89,11 @@ export function computeFootAverages(footTotals: readonly FootTotals[]): FootAver
   };
 }
 
+/** Step timestamps are whole milliseconds, so a true 155 spm can average 154.998 and miss a limit. */
+function roundCadenceSpm(cadenceSpm: number | null): number | null {
+  return cadenceSpm === null ? null : Math.round(100 * cadenceSpm) / 100;
+}
+
 /** Weights every metric by steps, so a long run counts for more than a short one. */
 export function computeTechniqueAverages(
   runs: readonly TechniqueRun[],
@@ -113,7 +118,7 @@ export function computeTechniqueAverages(
   const rightTotals = runs.map(run => run.technique.right);
   const bothFeet = computeFootAverages([...leftTotals, ...rightTotals]);
   return {
-    cadenceSpm: getWeightedMean(cadence),
+    cadenceSpm: roundCadenceSpm(getWeightedMean(cadence)),
     stepLengthCm: getWeightedMean(stepLength),
     stepLengthPctOfExpected:
       stepLength.stepCount === 0 ? null : (100 * stepLength.sum) / expectedStepLength.sum,

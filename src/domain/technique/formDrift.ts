@@ -2,7 +2,7 @@ import {computeMean, computeStandardDeviation} from '../arithmetic';
 import type {Foot} from '../model/device';
 import type {Sample} from '../model/sample';
 import {computeFootAverages, type FootAverages} from './averages';
-import {computeTechniqueTotals, getWeightedMean, isRunningSample} from './totals';
+import {computeTechniqueTotals, filterRunningSamples, getWeightedMean} from './totals';
 
 /** Twice the rolling window of a sample, so consecutive segments are close to independent. */
 const SEGMENT_DURATION_S = 20;
@@ -101,7 +101,7 @@ function computeSignificantChange(
 
 export function computeFormDrift(samples: readonly Sample[]): FormDrift {
   // Thirds of the running time, so that a long walk home does not become the last third.
-  const runningSamples = samples.filter(isRunningSample);
+  const runningSamples = filterRunningSamples(samples);
   const thirdLength = Math.floor(runningSamples.length / 3);
   const pairs = pairSegmentsByPace(
     listSteadySegments(runningSamples.slice(0, thirdLength)),

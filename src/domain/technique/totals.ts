@@ -1,5 +1,9 @@
 import {MIN_RUNNING_CADENCE_SPM} from '../gait/cadence';
+import {METRIC_WINDOW_S} from '../gait/gaitWindow';
 import type {FootSample, FootStrike, Sample} from '../model/sample';
+
+/** Under the running limit by a margin, so that a jog at that limit is not a series of walk breaks. */
+const WALK_BREAK_CADENCE_SPM = MIN_RUNNING_CADENCE_SPM - 5;
 
 /** A step-weighted sum. Its mean is `sum` / `stepCount`. */
 interface WeightedSum {
@@ -29,6 +33,28 @@ type RunningSample = Sample & {cadenceSpm: number};
 
 export function isRunningSample(sample: Sample): sample is RunningSample {
   return sample.cadenceSpm !== null && sample.cadenceSpm >= MIN_RUNNING_CADENCE_SPM;
+}
+
+/**
+ * A sample's cadence covers the last 10 s, so the samples on either side of a walk still read as
+ * running while they hold walking steps. They are left out with the walk.
+ */
+export function filterRunningSamples(samples: readonly Sample[]): RunningSample[] {
+  const runningSamples: RunningSample[] = [];
+  let lastWalkingT = -Infinity;
+  for (const sample of samples) {
+    if (isRunningSample(sample)) {
+      if (sample.t - lastWalkingT >= METRIC_WINDOW_S) {
+        runningSamples.push(sample);
+      }
+    } else if (sample.cadenceSpm !== null && sample.cadenceSpm < WALK_BREAK_CADENCE_SPM) {
+      lastWalkingT = sample.t;
+      while (sample.t - (runningSamples.at(-1)?.t ?? -Infinity) < METRIC_WINDOW_S) {
+        runningSamples.pop();
+      }
+    }
+  }
+  return runningSamples;
 }
 
 export function createWeightedSum(): WeightedSum {
@@ -88,7 +114,7 @@ export function computeTechniqueTotals(samples: readonly Sample[]): TechniqueTot
     left: createFootTotals(),
     right: createFootTotals(),
   };
-  for (const sample of samples.filter(isRunningSample)) {
+  for (const sample of filterRunningSamples(samples)) {
     // Cadence counts the steps of both feet even when only one insole reports.
     const stepCount = sample.cadenceSpm / 60;
     addWeightedValue(totals.cadenceSpm, sample.cadenceSpm, stepCount);
