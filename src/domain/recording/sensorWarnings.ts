@@ -5,21 +5,25 @@ import {
   createInsoleLostCue,
   createStrapBackCue,
   createStrapLostCue,
-  LOW_BATTERY_PCT,
+  isBatteryLow,
 } from '../coaching/warnings';
 import type {Cue} from '../model/cue';
-import {FEET, INSOLE_BY_FOOT, type DeviceKind, type Foot} from '../model/device';
+import {type DeviceKind, FEET, type Foot, INSOLE_BY_FOOT} from '../model/device';
 import type {RunType} from '../model/run';
 
 export type Connections = Record<DeviceKind, boolean>;
 
-/** A loose strap drops every few seconds, so after the first warning only a lasting loss gets one. */
+/** A loose strap drops every few seconds, so soon after a warning only a lasting loss gets one. */
 const REPEAT_STRAP_WARNING_DELAY_S = 15;
+
+/** After a connection this long, the next loss is a new fault and is announced at once. */
+const STABLE_STRAP_CONNECTION_S = 60;
 
 /** Decides the warnings about one run's sensors. Each change is announced once. */
 export class SensorWarnings {
   private strapWarning: 'none' | 'active' | 'withdrawn' = 'none';
   private strapLostS = 0;
+  private strapConnectedS = 0;
   private hasWarnedOfBattery = false;
 
   constructor(
@@ -36,13 +40,17 @@ export class SensorWarnings {
   /** Call it once per recorded second. */
   addSecond(): Cue[] {
     this.strapLostS = this.connections.hrStrap ? 0 : this.strapLostS + 1;
+    this.strapConnectedS = this.connections.hrStrap ? this.strapConnectedS + 1 : 0;
+    if (this.strapConnectedS >= STABLE_STRAP_CONNECTION_S) {
+      this.strapWarning = 'none';
+    }
     const isWarningDue =
       this.strapWarning === 'withdrawn' && this.strapLostS >= REPEAT_STRAP_WARNING_DELAY_S;
     return isWarningDue ? this.warnOfStrap() : [];
   }
 
   updateBattery(foot: Foot, batteryPct: number | null): Cue[] {
-    if (this.hasWarnedOfBattery || batteryPct === null || batteryPct > LOW_BATTERY_PCT) {
+    if (this.hasWarnedOfBattery || batteryPct === null || !isBatteryLow(batteryPct)) {
       return [];
     }
     this.hasWarnedOfBattery = true;

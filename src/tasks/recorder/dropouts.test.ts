@@ -186,6 +186,17 @@ describe('heart-rate strap', () => {
     expect(phone.listSpokenCodes()).toEqual(expectedCodes);
   });
 
+  test('a loss after a minute of connection is announced at once', async () => {
+    await phone.startRun();
+    phone.standIns.sensorSource.setInRange('hrStrap', false);
+    await phone.advanceSeconds(6);
+    phone.standIns.sensorSource.setInRange('hrStrap', true);
+    await phone.advanceSeconds(70);
+    phone.standIns.sensorSource.setInRange('hrStrap', false);
+    await phone.advanceSeconds(1);
+    expect(phone.listSpokenCodes().at(-1)).toBe('strapDisconnected');
+  });
+
   test('a connected strap that goes silent is null within 5 s', async () => {
     await phone.startRun();
     await phone.advanceSeconds(1);
