@@ -3,6 +3,8 @@ import {filterLastDays, getLocalDate} from '../../src/domain/calendar/localDate'
 import {DEVICE_KINDS} from '../../src/domain/model/device';
 import type {PaceGoal} from '../../src/domain/model/run';
 import type {RunPlan} from '../../src/domain/recording/runSampler';
+import {isInRange} from '../../src/domain/input/numbers';
+import {DISTANCE_RANGE_M} from '../../src/domain/input/runInput';
 import {TECHNIQUE_WINDOW_DAYS} from '../../src/domain/technique/averages';
 import {computeFormTargets} from '../../src/domain/training/paceSuggestion';
 import type {Account} from '../../src/tasks/account/openAccount';
@@ -130,7 +132,11 @@ export class RecordingPlayer {
         return recorder.finish();
       // A repeated `finish` resolves the same id.
       case 'treadmillDistance':
-        return library.correctTreadmillDistance(await recorder.finish(), event.distanceM);
+        // The summary refuses a distance outside this range, and the run stays as it is.
+        return (
+          isInRange(event.distanceM, DISTANCE_RANGE_M) &&
+          library.correctTreadmillDistance(await recorder.finish(), event.distanceM)
+        );
       case 'delete':
         return library.deleteRun(await recorder.finish());
     }

@@ -101,6 +101,23 @@ test('files are one runner, so a treadmill correction calibrates the next run', 
   expect(Math.abs(runs[1].run.distanceM - 1150)).toBeLessThan(35);
 });
 
+test.each([99, 100_001])(
+  'a treadmill distance of %i m leaves the run as it is',
+  async distanceM => {
+    const {runs} = await runReplay(
+      await writeRecording(70, {}, [{elapsedMs: 70_000, type: 'treadmillDistance', distanceM}]),
+    );
+    expect(runs[0].run.distanceM).toBeGreaterThan(200);
+    expect(runs[0].run.distanceM).toBeLessThan(300);
+  },
+);
+
+test('technique holds the five averages only', async () => {
+  const {runs, insights} = await runReplay(await writeRecording(70));
+  const fields = ['cadenceSpm', 'stepLengthCm', 'heelStrikePct', 'pronationDeg', 'balanceLeftPct'];
+  expect([runs[0].technique, insights.technique].map(Object.keys)).toEqual([fields, fields]);
+});
+
 test('a deleted run is left out', async () => {
   const {runs} = await runReplay(await writeRecording(5, {}, [{elapsedMs: 6000, type: 'delete'}]));
   expect(runs).toEqual([]);

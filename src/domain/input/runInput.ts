@@ -12,7 +12,7 @@ import {RUNNING_PACE_RANGE_S_PER_KM} from '../units/pace';
 import {isInRange, parseClockTimeS, parseDecimal, type Range} from './numbers';
 import {acceptValue, type ParseResult, rejectInput} from './parseResult';
 
-const DISTANCE_RANGE_M: Range = {min: 100, max: 100_000};
+export const DISTANCE_RANGE_M: Range = {min: 100, max: 100_000};
 
 /** Rounds inward, so that both limits in a message are themselves accepted. */
 function formatRange(range: Range, fractionDigits: number): string {
