@@ -1,37 +1,18 @@
-import {readFile} from 'node:fs/promises';
+import {chooseFile, createAccount, openSetting, restoreBackup, saveBackup} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {
-  chooseFile,
-  createAccount,
-  getButton,
-  getSheetButton,
-  getVisibleText,
-  openSetting,
-} from './support/steps';
+import {getButton, getSheetButton, getVisibleText} from './support/locators';
 
-async function confirmSetting({app, page}, title) {
+async function confirmSetting(app, page, title) {
   await openSetting(app, page, title);
   await getSheetButton(page, title).click();
 }
 
-async function saveBackup({app, page}) {
-  await openSetting(app, page, 'Back up and restore');
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Save a backup').click();
-  return readFile(await (await download).path());
-}
-
-async function restoreBackup({app, page}, bytes) {
-  await openSetting(app, page, 'Back up and restore');
-  await chooseFile(page, 'Choose a backup', 'backup.sqlite', bytes);
-}
-
 test('a backup restores its runs into a new account', async ({app, page}) => {
   await app.open('two-runs');
-  const bytes = await saveBackup({app, page});
+  const bytes = await saveBackup(app, page);
   await app.open(null);
   await createAccount(app, page);
-  await restoreBackup({app, page}, bytes);
+  await restoreBackup(app, page, bytes);
   await expect(page.getByRole('alert')).toContainText('2 runs restored');
   await getButton(page, 'Back').click();
   await app.openTab('History');
@@ -41,7 +22,7 @@ test('a backup restores its runs into a new account', async ({app, page}) => {
 
 test('a truncated backup is refused with the reason', async ({app, page}) => {
   await app.open('two-runs');
-  const bytes = await saveBackup({app, page});
+  const bytes = await saveBackup(app, page);
   await chooseFile(page, 'Choose a backup', 'backup.sqlite', bytes.subarray(0, bytes.length / 2));
 
   await expect(getVisibleText(page, 'That backup is incomplete or damaged')).toBeVisible();
@@ -49,7 +30,7 @@ test('a truncated backup is refused with the reason', async ({app, page}) => {
 
 test('a second account sees no run of the first', async ({app, page}) => {
   await app.open('two-runs');
-  await confirmSetting({app, page}, 'Sign out');
+  await confirmSetting(app, page, 'Sign out');
   await createAccount(app, page);
 
   await expect(getVisibleText(page, 'No runs yet')).toBeVisible();
@@ -57,7 +38,7 @@ test('a second account sees no run of the first', async ({app, page}) => {
 
 test('Delete all data works offline, and returns to onboarding', async ({app, page}) => {
   await app.open('two-runs', {isOnline: false});
-  await confirmSetting({app, page}, 'Delete all data');
+  await confirmSetting(app, page, 'Delete all data');
 
   await expect(getVisibleText(page, 'Welcome to Instep')).toBeVisible();
 });
@@ -73,7 +54,7 @@ test('Delete account is disabled offline, with the reason', async ({app, page}) 
 test('Delete account returns to sign-in', async ({app, page}) => {
   await app.open(null);
   await createAccount(app, page);
-  await confirmSetting({app, page}, 'Delete account');
+  await confirmSetting(app, page, 'Delete account');
 
   await expect(getButton(page, 'Send sign-in code')).toBeVisible();
 });
@@ -91,13 +72,13 @@ test('an account deleted on another phone keeps its runs, and offers a backup', 
   await expect(page.getByTestId('history-run')).toHaveCount(2);
 });
 
-test('a forgotten tracker can be paired again', async ({app, page}) => {
+test('a forgotten insole can be paired again', async ({app, page}) => {
   await app.open('no-runs');
   await openSetting(app, page, 'Devices');
-  await getButton(page, 'Forget left tracker').click();
+  await getButton(page, 'Forget left insole').click();
   await getSheetButton(page, 'Forget').click();
 
-  await expect(getButton(page, 'Pair left tracker')).toBeVisible();
+  await expect(getButton(page, 'Pair left insole')).toBeVisible();
 });
 
 test.describe('photo', () => {

@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
 import {CUE_CHANNEL_NAMES} from '../src/domain/model/cue';
+import {startRun} from './support/actions';
 import type {AppDriver} from './support/appDriver';
 import {expect, test} from './support/fixtures';
-import {startRun} from './support/runActions';
-import {getButton} from './support/steps';
+import {getButton} from './support/locators';
 
 async function openCueSettings(app: AppDriver, page: Page): Promise<void> {
   await app.openTab('Run');
@@ -19,7 +19,7 @@ test('acceptance 5: passing 1,000 m outdoors speaks the pace of split 1 and stor
   page,
 }) => {
   await app.open('no-runs', {paceSPerKm: 330, paceDriftPct: 0});
-  await startRun({app, page}, {type: 'Outdoor'});
+  await startRun(app, page, {type: 'Outdoor'});
   await app.advanceSeconds(380);
 
   const splitCues = (await app.listCues('speech')).filter(cue => cue.type === 'split');
@@ -47,7 +47,7 @@ test('acceptance 6: 6:30/km for 30 s against a 6:00 target gives "too slow" on e
   await page.getByRole('switch', {name: /Watch/}).click();
   await page.getByRole('switch', {name: /ANT\+/}).click();
   await getButton(page, 'Back').click();
-  await startRun({app, page}, {type: 'Outdoor', targetPace: '6:00'});
+  await startRun(app, page, {type: 'Outdoor', targetPace: '6:00'});
 
   await app.advanceSeconds(31);
   await expect(page.getByTestId('coach-banner')).toContainText('Too slow');
@@ -63,7 +63,7 @@ test('acceptance 7: heart rate rising from 130 to 160 and holding for 10 s annou
   page,
 }) => {
   await app.open('no-runs', {heartRateBpm: 130});
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(30);
   await app.updateSimulator({heartRateBpm: 160});
   await app.advanceSeconds(8);
@@ -76,7 +76,7 @@ test('acceptance 7: heart rate rising from 130 to 160 and holding for 10 s annou
 
 test('one tap mutes speech and leaves vibration on', async ({app, page}) => {
   await app.open('no-runs', {heartRateBpm: 130});
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await getButton(page, 'Mute speech').click();
   await app.advanceSeconds(20);
 

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {getButton, getVisibleText} from './support/steps';
+import {getButton, getVisibleText} from './support/locators';
 
 test('the empty state leads to Run', async ({app, page}) => {
   await app.open('no-runs');

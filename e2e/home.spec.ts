@@ -29,5 +29,5 @@ test('Home names an insole that goes out of range', async ({app, page}) => {
   await app.open('no-runs');
   await app.updateSimulator({outOfRangeDevices: ['insoleLeft']});
 
-  await expect(page.getByRole('button', {name: 'Insoles: Left offline'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Insoles: Left not connected'})).toBeVisible();
 });

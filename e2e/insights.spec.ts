@@ -1,8 +1,7 @@
 import type {Page} from '@playwright/test';
+import {openInsights, startRun} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {openInsights} from './support/insights';
-import {startRun} from './support/runActions';
-import {getButton} from './support/steps';
+import {getButton} from './support/locators';
 
 async function readCurrentWeekLoad(page: Page): Promise<number> {
   const summary = await page.getByRole('img', {name: /^Weekly load/}).getAttribute('aria-label');
@@ -17,7 +16,7 @@ test('acceptance 8: two runs show "Need more runs", and a third gives a range', 
   await openInsights(app, page, 'Load');
   await expect(page.getByRole('heading', {name: 'Need more runs'})).toBeVisible();
 
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(180);
   await app.holdToFinish();
   await getButton(page, 'See all runs').click();

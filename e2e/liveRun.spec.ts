@@ -1,13 +1,13 @@
+import {startRun} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {startRun} from './support/runActions';
-import {getButton} from './support/steps';
+import {getButton} from './support/locators';
 
 test('acceptance 10: when the left insole drops, a warning plays, balance is missing and recording continues', async ({
   app,
   page,
 }) => {
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(60);
   await expect(page.getByTestId('live-balance')).toHaveText(/\d\d \/ \d\d/);
   const distanceKm = Number(await page.getByTestId('live-distance').textContent());
@@ -28,7 +28,7 @@ test('acceptance 10: when the left insole drops, a warning plays, balance is mis
 
 test('the figures do not move when the banner changes', async ({app, page}) => {
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Indoor', targetPace: '4:00'});
+  await startRun(app, page, {type: 'Indoor', targetPace: '4:00'});
   await app.advanceSeconds(20);
   const initialBox = await page.getByTestId('live-time').boundingBox();
 
@@ -41,7 +41,7 @@ test('the figures do not move when the banner changes', async ({app, page}) => {
 
 test('a pause adds no time', async ({app, page}) => {
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(30);
   await getButton(page, 'Pause').click();
   await app.advanceSeconds(120);
@@ -54,7 +54,7 @@ test('a pause adds no time', async ({app, page}) => {
 
 test('a tap on Finish does not end the run', async ({app, page}) => {
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await getButton(page, 'Hold to finish').click({delay: 100});
   await app.advanceSeconds(10);
 
@@ -63,7 +63,7 @@ test('a tap on Finish does not end the run', async ({app, page}) => {
 
 test('matching the treadmill speed replaces the estimate', async ({app, page}) => {
   await app.open('no-runs', {paceSPerKm: 300, paceDriftPct: 0});
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(40);
   await expect(page.getByText('Pace estimate')).toBeVisible();
 
@@ -78,7 +78,7 @@ test('matching the treadmill speed replaces the estimate', async ({app, page}) =
 
 test('after a reload mid-run, the run is offered paused, and resumes', async ({app, page}) => {
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Outdoor'});
+  await startRun(app, page, {type: 'Outdoor'});
   await app.advanceSeconds(125);
   await app.reload();
 
@@ -92,7 +92,7 @@ test('after a reload mid-run, the run is offered paused, and resumes', async ({a
 test.describe('a run under 60 s', () => {
   test.beforeEach(async ({app, page}) => {
     await app.open('no-runs');
-    await startRun({app, page}, {type: 'Indoor'});
+    await startRun(app, page, {type: 'Indoor'});
     await app.advanceSeconds(40);
     await app.holdToFinish();
   });
@@ -112,13 +112,13 @@ test.describe('a run under 60 s', () => {
 test('a finish that fails on a full disk can be retried', async ({app, page}) => {
   app.allowConsoleError(/disk is full/);
   await app.open('no-runs');
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.updateSimulator({isDiskFull: true});
   await app.advanceSeconds(90);
   await expect(page.getByTestId('coach-banner')).toContainText('Your phone can’t save');
   await app.holdToFinish();
 
   await app.updateSimulator({isDiskFull: false});
-  await getButton(page, 'Try again').click();
+  await getButton(page, 'Retry').click();
   await expect(page.getByRole('heading', {name: 'Run summary'})).toBeVisible();
 });

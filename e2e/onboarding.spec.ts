@@ -1,12 +1,6 @@
+import {pairDevice, saveSheetInput, skipOnboardingPages} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {
-  getButton,
-  getSheetButton,
-  getVisibleText,
-  pairDevice,
-  saveSheetInput,
-  skipOnboardingPages,
-} from './support/steps';
+import {getButton, getSheetButton, getVisibleText} from './support/locators';
 
 test.describe('profile', () => {
   test.beforeEach(async ({app, page}) => {
@@ -48,12 +42,12 @@ test.describe('profile', () => {
 });
 
 test.describe('pairing', () => {
-  test('one tracker does not complete the pair', async ({app, page}) => {
+  test('one insole does not complete the pair', async ({app, page}) => {
     await app.open('new-runner');
     await skipOnboardingPages(page);
-    await pairDevice(app, page, 'left tracker');
+    await pairDevice(app, page, 'left insole');
 
-    await expect(getButton(page, 'Pair the right tracker to continue')).toBeDisabled();
+    await expect(getButton(page, 'Pair your right insole to continue')).toBeDisabled();
   });
 
   test('a denied permission links to the system settings', async ({app, page}) => {
@@ -68,7 +62,7 @@ test.describe('pairing', () => {
     await skipOnboardingPages(page);
     await expect(getVisibleText(page, 'Bluetooth is off')).toBeVisible();
     await app.updateSimulator({bluetoothState: 'on'});
-    await pairDevice(app, page, 'left tracker');
+    await pairDevice(app, page, 'left insole');
 
     await expect(getVisibleText(page, /^Paired · \d+%/)).toBeVisible();
   });
@@ -76,11 +70,11 @@ test.describe('pairing', () => {
   test('a failed connection can be retried', async ({app, page}) => {
     await app.open('new-runner', {failingDevices: ['insoleLeft']});
     await skipOnboardingPages(page);
-    await pairDevice(app, page, 'left tracker');
+    await pairDevice(app, page, 'left insole');
     await app.advanceSeconds(10);
-    await expect(page.getByRole('alert')).toContainText('We couldn’t connect to the left tracker');
+    await expect(page.getByRole('alert')).toContainText('We couldn’t connect to the left insole');
     await app.updateSimulator({failingDevices: []});
-    await pairDevice(app, page, 'left tracker');
+    await pairDevice(app, page, 'left insole');
 
     await expect(getVisibleText(page, /^Paired/)).toBeVisible();
   });

@@ -1,14 +1,14 @@
+import {createAccount, startRun} from './support/actions';
 import {createUniqueEmail} from './support/appDriver';
 import {expect, test} from './support/fixtures';
-import {startRun} from './support/runActions';
-import {createAccount, getVisibleText} from './support/steps';
+import {getVisibleText} from './support/locators';
 
 test('a run that has just finished survives a reload, and the scenario is not seeded again', async ({
   app,
   page,
 }) => {
   await app.open('two-runs');
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(70);
   await app.holdToFinish();
 

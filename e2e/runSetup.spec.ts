@@ -1,13 +1,13 @@
+import {setUpRun, startRun, typeTarget} from './support/actions';
 import {expect, test} from './support/fixtures';
-import {setUpRun, startRun, typeTarget} from './support/runActions';
-import {getButton} from './support/steps';
+import {getButton} from './support/locators';
 
 test('acceptance 2: with one insole paired, Start is disabled and names the missing foot', async ({
   app,
   page,
 }) => {
   await app.open('one-insole');
-  await setUpRun({app, page}, {type: 'Indoor'});
+  await setUpRun(app, page, {type: 'Indoor'});
 
   await expect(getButton(page, 'Start')).toBeDisabled();
   await expect(page.getByText('Pair your right insole to start')).toBeVisible();
@@ -35,7 +35,7 @@ test('acceptance 11: with location denied, Outdoor is disabled and an indoor run
 
 test('an outdoor run without a good fix can start anyway after 60 s', async ({app, page}) => {
   await app.open('no-runs', {gpsQuality: 'weak'});
-  await setUpRun({app, page}, {type: 'Outdoor'});
+  await setUpRun(app, page, {type: 'Outdoor'});
   await app.advanceSeconds(55);
   await expect(getButton(page, 'Start')).toBeDisabled();
 
@@ -46,7 +46,7 @@ test('an outdoor run without a good fix can start anyway after 60 s', async ({ap
 
 test('Start waits until Bluetooth is on again', async ({app, page}) => {
   await app.open('no-runs', {bluetoothState: 'off'});
-  await setUpRun({app, page}, {type: 'Indoor'});
+  await setUpRun(app, page, {type: 'Indoor'});
   await expect(page.getByText('Bluetooth is off')).toBeVisible();
   await expect(getButton(page, 'Start')).toBeDisabled();
 
@@ -66,7 +66,7 @@ test('a target pace out of range is refused with the range in miles', async ({ap
 
 test('a typed distance and time give the target pace', async ({app, page}) => {
   await app.open('no-runs');
-  await setUpRun({app, page}, {type: 'Indoor', race: {distance: '10K', finishTime: '50'}});
+  await setUpRun(app, page, {type: 'Indoor', race: {distance: '10K', finishTime: '50'}});
   await page.getByRole('radio', {name: 'Other'}).click();
   await page.getByRole('textbox', {name: 'Distance'}).fill(' 7,5 ');
   await getButton(page, 'Set distance').click();
@@ -77,10 +77,10 @@ test('a typed distance and time give the target pace', async ({app, page}) => {
 
 test('the battery guide appears once', async ({app, page}) => {
   await app.open('no-runs', {isBatteryOptimized: true});
-  await setUpRun({app, page}, {type: 'Indoor'});
+  await setUpRun(app, page, {type: 'Indoor'});
   await getButton(page, 'Start').click();
   await getButton(page, 'Open battery settings').click();
 
-  await startRun({app, page}, {type: 'Indoor'});
+  await startRun(app, page, {type: 'Indoor'});
   await expect(page.getByRole('dialog')).toBeHidden();
 });

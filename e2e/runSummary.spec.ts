@@ -1,18 +1,17 @@
 import {readFile} from 'node:fs/promises';
-import {expect, test} from './support/fixtures';
-import {startRun} from './support/runActions';
 import {
-  getButton,
-  getVisibleText,
   openRun,
   openSetting,
   pairDevice,
   saveSheetInput,
   skipOnboardingPages,
-} from './support/steps';
+  startRun,
+} from './support/actions';
+import {expect, test} from './support/fixtures';
+import {getButton, getVisibleText} from './support/locators';
 
-async function recordIndoorRun({app, page}, durationS) {
-  await startRun({app, page}, {type: 'Indoor'});
+async function recordIndoorRun(app, page, durationS) {
+  await startRun(app, page, {type: 'Indoor'});
   await app.advanceSeconds(durationS);
   await app.holdToFinish();
   await expect(page.getByTestId('summary-distance')).toBeVisible();
@@ -25,10 +24,10 @@ test('acceptance 3: a five-minute indoor run has a summary with all five techniq
   await app.open(null);
   await app.signIn();
   await skipOnboardingPages(page);
-  await pairDevice(app, page, 'left tracker');
-  await pairDevice(app, page, 'right tracker');
+  await pairDevice(app, page, 'left insole');
+  await pairDevice(app, page, 'right insole');
   await getButton(page, 'Continue').click();
-  await recordIndoorRun({app, page}, 300);
+  await recordIndoorRun(app, page, 300);
 
   await expect(page.getByTestId('summary-time')).toHaveText('5:00');
   await expect(page.getByTestId('technique-cadence')).toContainText(/1[67]\d(\.\d)? spm/);
@@ -43,7 +42,7 @@ test('acceptance 4: a treadmill distance of 5.0 km rescales distance and pace', 
   page,
 }) => {
   await app.open('no-runs');
-  await recordIndoorRun({app, page}, 300);
+  await recordIndoorRun(app, page, 300);
   await getButton(page, /^Enter treadmill distance/).click();
   await saveSheetInput(page, '5.0');
 
@@ -53,7 +52,7 @@ test('acceptance 4: a treadmill distance of 5.0 km rescales distance and pace', 
 
 test('a finished run is in History exactly once after a reload', async ({app, page}) => {
   await app.open('no-runs');
-  await recordIndoorRun({app, page}, 90);
+  await recordIndoorRun(app, page, 90);
   await app.reload();
   await app.openTab('History');
 

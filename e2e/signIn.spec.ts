@@ -1,17 +1,7 @@
+import {createAccount, pairDevice, requestCode, skipOnboardingPages} from './support/actions';
 import {createUniqueEmail} from './support/appDriver';
 import {expect, test} from './support/fixtures';
-import {
-  createAccount,
-  getButton,
-  getVisibleText,
-  pairDevice,
-  skipOnboardingPages,
-} from './support/steps';
-
-async function requestCode(page, email) {
-  await page.getByRole('textbox', {name: 'Email'}).fill(email);
-  await getButton(page, 'Send sign-in code').click();
-}
+import {getButton, getVisibleText} from './support/locators';
 
 test.beforeEach(({app}) => app.open(null));
 
@@ -21,8 +11,8 @@ test('acceptance 1: a fresh install signs in, finishes onboarding and shows "No 
 }) => {
   await app.signIn();
   await skipOnboardingPages(page);
-  await pairDevice(app, page, 'left tracker');
-  await pairDevice(app, page, 'right tracker');
+  await pairDevice(app, page, 'left insole');
+  await pairDevice(app, page, 'right insole');
   await getButton(page, 'Continue').click();
 
   await expect(getVisibleText(page, 'No runs yet')).toBeVisible();

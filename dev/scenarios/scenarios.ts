@@ -60,6 +60,11 @@ export const SCENARIOS = {
   history: {...PAIRED_RUNNER, label: 'Twelve weeks', runs: createTwelveWeeks()},
   overload: {...PAIRED_RUNNER, label: 'Overload', runs: createEvenWeeks([20, 20, 20, 36])},
   'low-load': {...PAIRED_RUNNER, label: 'Low load', runs: createEvenWeeks([17, 17, 17, 9])},
+  'moderate-risk': {
+    ...PAIRED_RUNNER,
+    label: 'Moderate risk',
+    runs: createEvenWeeks([8, 8, 8, 22], {form: FORM_PRESETS.fair}),
+  },
   'poor-form': {
     ...PAIRED_RUNNER,
     label: 'Poor form',

@@ -38,6 +38,10 @@ test('low-load has only the low load factor', async () => {
   expect(listFactorCodes((await openScenario('low-load')).health)).toEqual(['loadLow']);
 });
 
+test('moderate-risk has a moderate risk', async () => {
+  expect((await openScenario('moderate-risk')).health.risk).toBe('moderate');
+});
+
 test('poor-form has every form factor and a high risk', async () => {
   const {health} = await openScenario('poor-form');
 

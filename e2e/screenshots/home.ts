@@ -8,6 +8,7 @@ const HOME_STATES = [
   {scenario: 'baseline', text: 'Building your baseline'},
   {scenario: 'history', text: 'Recommended range'},
   {scenario: 'overload', text: 'Focus: ease off for a few days'},
+  {scenario: 'moderate-risk', text: 'Moderate injury risk'},
   {scenario: 'poor-form', text: 'High injury risk'},
   {scenario: 'long-break', text: 'No recent runs'},
   {scenario: 'miles', text: 'Lakeside Autumn Marathon'},

@@ -1,5 +1,5 @@
+import {openInsights} from '../support/actions';
 import {expect} from '../support/fixtures';
-import {openInsights} from '../support/insights';
 import {defineScreenshot} from '../support/screenshots';
 
 const INSIGHTS_STATES = [
@@ -12,6 +12,7 @@ const INSIGHTS_STATES = [
   {view: 'Health', scenario: 'baseline', text: 'training load costs no points'},
   {view: 'Health', scenario: 'history', text: 'Risk factors'},
   {view: 'Health', scenario: 'overload', text: 'Training rose quickly'},
+  {view: 'Health', scenario: 'moderate-risk', text: 'Training rose quickly'},
   {view: 'Health', scenario: 'poor-form', text: 'You reach too far'},
   {view: 'Load', scenario: 'no-runs', text: 'After 3 runs in 4 weeks'},
   {view: 'Load', scenario: 'two-runs', text: 'A range needs 3 runs'},

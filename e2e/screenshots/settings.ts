@@ -1,6 +1,13 @@
+import {
+  chooseFile,
+  createAccount,
+  openSetting,
+  restoreBackup,
+  saveBackup,
+} from '../support/actions';
 import {expect} from '../support/fixtures';
+import {getButton, getSheetButton, getVisibleText} from '../support/locators';
 import {defineScreenshot} from '../support/screenshots';
-import {chooseFile, getSheetButton, getVisibleText, openSetting} from '../support/steps';
 
 defineScreenshot('settings', async ({app, page}) => {
   await app.open('no-runs');
@@ -52,4 +59,21 @@ defineScreenshot('account-deleted-on-another-phone', async ({app, page}) => {
   await app.open('two-runs');
   await app.emitPushMessage({type: 'accountDeleted'});
   await expect(getSheetButton(page, 'Back up my runs')).toBeVisible();
+});
+
+defineScreenshot('settings-restore-complete', async ({app, page}) => {
+  await app.open('two-runs');
+  const bytes = await saveBackup(app, page);
+  await app.open('no-runs');
+  await restoreBackup(app, page, bytes);
+  await expect(page.getByRole('alert')).toContainText('2 runs restored');
+});
+
+defineScreenshot('settings-profile-with-photo', async ({app, page}) => {
+  await app.open(null);
+  await createAccount(app, page);
+  const picture = await page.screenshot({clip: {x: 95, y: 120, width: 200, height: 200}});
+  await openSetting(app, page, 'Profile');
+  await chooseFile(page, 'Add a photo', 'me.png', picture, 'image/png');
+  await expect(getButton(page, 'Change photo')).toBeVisible();
 });

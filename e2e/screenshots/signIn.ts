@@ -1,13 +1,8 @@
+import {pairDevice, requestCode, saveSheetInput, skipOnboardingPages} from '../support/actions';
 import {createUniqueEmail} from '../support/appDriver';
 import {expect} from '../support/fixtures';
+import {getButton, getVisibleText} from '../support/locators';
 import {defineScreenshot} from '../support/screenshots';
-import {
-  getButton,
-  getVisibleText,
-  pairDevice,
-  saveSheetInput,
-  skipOnboardingPages,
-} from '../support/steps';
 
 defineScreenshot('sign-in', async ({app, page}) => {
   await app.open(null);
@@ -17,8 +12,7 @@ defineScreenshot('sign-in', async ({app, page}) => {
 defineScreenshot('sign-in-offline', async ({app, page}) => {
   await app.open(null, {isOnline: false});
   await page.route('**/auth/start', route => route.abort());
-  await page.getByRole('textbox').fill('runner@example.com');
-  await getButton(page, 'Send sign-in code').click();
+  await requestCode(page, 'runner@example.com');
   await expect(page.getByRole('alert')).toBeVisible();
 });
 
@@ -27,6 +21,15 @@ defineScreenshot('sign-in-code-unreachable', async ({app, page}) => {
   await page.route('**/auth/verify', route => route.abort());
   await app.signIn(createUniqueEmail());
   await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
+defineScreenshot('sign-in-wrong-code', async ({app, page}) => {
+  const email = createUniqueEmail();
+  await app.open(null);
+  await requestCode(page, email);
+  const wrongCode = (await app.readSignInCode(email)) === '000000' ? '111111' : '000000';
+  await page.getByRole('textbox', {name: 'Sign-in code'}).fill(wrongCode);
+  await expect(page.getByRole('alert')).toContainText('That code didn’t work');
 });
 
 ['units', 'body', 'birth-year', 'max-heart-rate'].forEach((name, pageIndex) => {
@@ -44,25 +47,25 @@ defineScreenshot('onboarding-invalid-height', async ({app, page}) => {
   await expect(page.getByRole('alert')).toBeVisible();
 });
 
-defineScreenshot('pairing-one-tracker', async ({app, page}) => {
+defineScreenshot('pairing-one-insole', async ({app, page}) => {
   await app.open('new-runner');
   await skipOnboardingPages(page);
-  await pairDevice(app, page, 'left tracker');
+  await pairDevice(app, page, 'left insole');
   await expect(getVisibleText(page, /^Paired/)).toBeVisible();
 });
 
 defineScreenshot('pairing-complete', async ({app, page}) => {
   await app.open('new-runner');
   await skipOnboardingPages(page);
-  await pairDevice(app, page, 'left tracker');
-  await pairDevice(app, page, 'right tracker');
+  await pairDevice(app, page, 'left insole');
+  await pairDevice(app, page, 'right insole');
   await pairDevice(app, page, 'heart-rate strap');
 });
 
 defineScreenshot('pairing-connection-failed', async ({app, page}) => {
   await app.open('new-runner', {failingDevices: ['insoleLeft']});
   await skipOnboardingPages(page);
-  await pairDevice(app, page, 'left tracker');
+  await pairDevice(app, page, 'left insole');
   await app.advanceSeconds(10);
   await expect(page.getByRole('alert')).toBeVisible();
 });

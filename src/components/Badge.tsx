@@ -10,9 +10,16 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Limits the system's text size where the badge cannot wrap. */
+  maxTextScale?: number;
 }
 
-export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  maxTextScale = 1.3,
+}: BadgeProps): ReactElement {
   const {colors} = useTheme();
   const {foreground, background} = TONE_COLORS[tone];
   return (
@@ -21,7 +28,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement
       <Text
         variant="captionStrong"
         color={foreground}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxTextScale}
         style={styles.label}>
         {label}
       </Text>

@@ -22,6 +22,11 @@ export function Icon({name, size = 16, color = 'primary'}: IconProps): ReactElem
   );
 }
 
+/** Marks a row or a card that opens something. */
+export function Chevron(): ReactElement {
+  return <Icon name="chevron-right" size={13} color="textSecondary" />;
+}
+
 /** An icon on a tinted rounded square. */
 export function IconTile({name, tone = 'neutral'}: {name: IconName; tone?: Tone}): ReactElement {
   const {colors} = useTheme();

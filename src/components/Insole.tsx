@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import Svg, {ClipPath, Defs, G, Path, Rect} from 'react-native-svg';
 import type {Foot} from '../domain/model/device';
 import type {FootStrike} from '../domain/model/sample';
-import {useTheme} from '../theme';
+import {FOOT_COLORS, useTheme} from '../theme';
 
 /** The right insole's outline, in a 100 × 260 box. */
 export const INSOLE_OUTLINE =
@@ -35,7 +35,7 @@ export function Insole({
 }: InsoleProps): ReactElement {
   const {colors} = useTheme();
   const clipId = useId();
-  const footColor = foot === 'left' ? colors.leftFoot : colors.rightFoot;
+  const footColor = colors[FOOT_COLORS[foot]];
   return (
     <View aria-hidden>
       <Svg

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme';
-import {Icon, type IconName} from './Icon';
+import {Chevron, Icon, type IconName} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -53,7 +53,7 @@ export function ListRow({
         </Text>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" size={13} color="textSecondary" />}
+      {hasChevron && <Chevron />}
     </Row>
   );
   return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {RADIUS, SPACING, type Tone, TONE_COLORS, useTheme} from '../theme';
 import {Card} from './Card';
-import {Icon, type IconName, IconTile} from './Icon';
+import {Chevron, Icon, type IconName, IconTile} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 
@@ -84,7 +84,7 @@ export function InfoCard({
           {detail && <Text variant="detail">{detail}</Text>}
           {children}
         </View>
-        {onPress && <Icon name="chevron-right" size={13} color="textSecondary" />}
+        {onPress && <Chevron />}
       </Row>
     </Card>
   );

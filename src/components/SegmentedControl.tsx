@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}>
             {icon && <Icon name={icon} size={14} color={color} />}
-            <Text variant="bodyStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="bodyStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {segment.label}
             </Text>
           </Touchable>

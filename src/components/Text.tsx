@@ -3,7 +3,7 @@ import {Text as NativeText, type TextProps as NativeTextProps} from 'react-nativ
 import {type ColorName, getNumeralStyle, TEXT_STYLES, type TextVariant, useTheme} from '../theme';
 
 const MAX_TEXT_SCALE = 1.6;
-const LARGE_NUMERAL_SIZE = 32;
+const MAX_SCALED_NUMERAL_SIZE = 24;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,7 +26,7 @@ export function Text({variant = 'body', color, align, style, ...props}: TextProp
   );
 }
 
-/** Tabular figures. Large ones ignore the system's text size, so that they fit their ring or card. */
+/** Tabular figures. The system's text size enlarges only small ones, so that all fit their card. */
 export function Numeral({
   size,
   style,
@@ -35,7 +35,7 @@ export function Numeral({
   return (
     <Text
       numberOfLines={1}
-      maxFontSizeMultiplier={size >= LARGE_NUMERAL_SIZE ? 1 : 1.3}
+      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_NUMERAL_SIZE / size)}
       style={[getNumeralStyle(size), style]}
       {...props}
     />

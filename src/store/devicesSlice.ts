@@ -1,5 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {Device, DeviceKind} from '../domain/model/device';
+import {
+  FEET,
+  type Foot,
+  INSOLE_BY_FOOT,
+  type Device,
+  type DeviceKind,
+} from '../domain/model/device';
 import type {BluetoothState} from '../services/sensorSource';
 
 /** `connecting` covers the first attempt only. Automatic retries stay `disconnected`, so nothing flickers. */
@@ -45,3 +51,16 @@ export const devicesSlice = createSlice({
 });
 
 export const {bluetoothStateChanged, deviceStatusChanged, heartRateChanged} = devicesSlice.actions;
+
+export function selectUnpairedFeet({byKind}: DevicesState): Foot[] {
+  return FEET.filter(foot => byKind[INSOLE_BY_FOOT[foot]].device === null);
+}
+
+/** Includes a foot that is unpaired or still connecting. */
+export function selectDisconnectedFeet({byKind}: DevicesState): Foot[] {
+  return FEET.filter(foot => byKind[INSOLE_BY_FOOT[foot]].link !== 'connected');
+}
+
+export function selectIsBluetoothUsable({bluetoothState}: DevicesState): boolean {
+  return bluetoothState === 'on' || bluetoothState === 'unknown';
+}

@@ -102,3 +102,5 @@ export const HEART_RATE_ZONE_COLORS: readonly ColorName[] = [
   'bandFair',
   'bandPoor',
 ];
+
+export const FOOT_COLORS = {left: 'leftFoot', right: 'rightFoot'} as const;

@@ -1,15 +1,9 @@
 import type {ReactElement} from 'react';
-import {DEVICE_KINDS, type DeviceKind} from '../../../src/domain/model/device';
+import {DEVICE_KINDS, DEVICE_NAMES, type DeviceKind} from '../../../src/domain/model/device';
 import {DEFAULT_SIMULATOR_SETTINGS} from '../simulator/settings';
-import {Choice, Section, Toggle, type SettingsProps} from './controls';
+import {Choice, Section, type SettingsProps, Toggle} from './controls';
 
 type DeviceCondition = 'inRange' | 'outOfRange' | 'failing';
-
-const DEVICE_LABELS: Record<DeviceKind, string> = {
-  insoleLeft: 'Left insole',
-  insoleRight: 'Right insole',
-  hrStrap: 'Strap',
-};
 
 const LOW_BATTERY_PCT = 9;
 
@@ -34,7 +28,7 @@ export function SensorsSection({settings, onChange}: SettingsProps): ReactElemen
       {DEVICE_KINDS.map(kind => (
         <Choice
           key={kind}
-          label={DEVICE_LABELS[kind]}
+          label={DEVICE_NAMES[kind]}
           options={[
             ['inRange', 'In range'],
             ['outOfRange', 'Lost'],

@@ -47,6 +47,7 @@ p {
   box-shadow: 0 20px 50px rgb(7 18 42 / 25%);
 }
 .phone iframe {
+  display: block;
   width: 100%;
   height: 100%;
   border: 0;

@@ -1,13 +1,43 @@
-import type {DeviceKind} from '../../domain/model/device';
+import {isBatteryLow} from '../../domain/coaching/warnings';
+import type {DeviceKind, Foot} from '../../domain/model/device';
 import {MISSING_VALUE} from '../../domain/units/format';
+import type {DevicesState} from '../../store/devicesSlice';
 import type {IconName} from '../Icon';
 
-export const DEVICE_LABELS: Record<DeviceKind, {name: string; icon: IconName}> = {
-  insoleLeft: {name: 'Left tracker', icon: 'shoe-prints'},
-  insoleRight: {name: 'Right tracker', icon: 'shoe-prints'},
-  hrStrap: {name: 'Heart-rate strap', icon: 'heart-pulse'},
+export const FOOT_NAMES: Record<Foot, string> = {left: 'Left', right: 'Right'};
+
+export const DEVICE_ICONS: Record<DeviceKind, IconName> = {
+  insoleLeft: 'shoe-prints',
+  insoleRight: 'shoe-prints',
+  hrStrap: 'heart-pulse',
 };
 
 export function formatBattery(batteryPct: number | null): string {
   return batteryPct === null ? MISSING_VALUE : `${batteryPct}%`;
+}
+
+/** Returns "your right insole" or "both insoles". */
+export function formatInsoleNames(feet: readonly Foot[]): string {
+  return feet.length === 1 ? `your ${feet[0]} insole` : 'both insoles';
+}
+
+/** Returns "Pair right insole" or "Pair insoles". */
+export function formatPairLabel(feet: readonly Foot[]): string {
+  return feet.length === 1 ? `Pair ${feet[0]} insole` : 'Pair insoles';
+}
+
+export function describeInsoleBatteries({byKind}: DevicesState): {
+  label: string;
+  spokenLabel: string;
+  isLow: boolean;
+} {
+  const batteriesPct = [byKind.insoleLeft, byKind.insoleRight].map(
+    ({device}) => device?.batteryPct ?? null,
+  );
+  const [left, right] = batteriesPct.map(formatBattery);
+  return {
+    label: `L ${left} · R ${right}`,
+    spokenLabel: `Battery: left ${left}, right ${right}`,
+    isLow: batteriesPct.some(isBatteryLow),
+  };
 }

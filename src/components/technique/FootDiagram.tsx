@@ -6,13 +6,12 @@ import type {FootAverages} from '../../domain/technique/averages';
 import {findDominantStrike, STRIKE_NAMES} from '../../domain/technique/guidance';
 import {formatNumber, MISSING_VALUE} from '../../domain/units/format';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
-import {SPACING, type ColorName} from '../../theme';
+import {type ColorName, SPACING} from '../../theme';
+import {FOOT_NAMES} from '../devices/deviceLabels';
 import {Insole, INSOLE_BOX, INSOLE_REGIONS} from '../Insole';
 import {Metric} from '../Metric';
 import {Row} from '../Row';
 import {Numeral, Text} from '../Text';
-
-const FOOT_NAMES: Record<Foot, string> = {left: 'Left', right: 'Right'};
 
 /** The text colours with 4.5:1 contrast on each foot's solid colour, in both themes. */
 const ON_FOOT_COLORS: Record<Foot, ColorName> = {left: 'onAccent', right: 'onPrimary'};

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
-  MAX_HEALTH_SCORE,
   type HealthScore,
+  MAX_HEALTH_SCORE,
   type RiskLevel,
 } from '../../domain/training/healthScore';
 import type {ColorName, Tone} from '../../theme';
@@ -10,7 +10,7 @@ import {ProgressRing} from '../ProgressRing';
 
 export const RISK_LABELS: Record<RiskLevel, string> = {
   low: 'Low injury risk',
-  moderate: 'Moderate risk',
+  moderate: 'Moderate injury risk',
   high: 'High injury risk',
 };
 
@@ -21,8 +21,14 @@ const RISK_COLORS: Record<RiskLevel, ColorName> = {
   high: 'poor',
 };
 
-export function RiskBadge({risk}: {risk: RiskLevel}): ReactElement {
-  return <Badge label={RISK_LABELS[risk]} tone={RISK_TONES[risk]} />;
+export function RiskBadge({
+  risk,
+  maxTextScale,
+}: {
+  risk: RiskLevel;
+  maxTextScale?: number;
+}): ReactElement {
+  return <Badge label={RISK_LABELS[risk]} tone={RISK_TONES[risk]} maxTextScale={maxTextScale} />;
 }
 
 interface HealthRingProps {

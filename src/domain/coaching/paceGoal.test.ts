@@ -1,5 +1,11 @@
 import {formatPace} from '../units/format';
-import {createDistanceGoal, createGoalAtPace, createPaceGoal, stepGoal} from './paceGoal';
+import {
+  createDistanceGoal,
+  createGoalAtPace,
+  createPaceGoal,
+  getTargetBandSPerKm,
+  stepGoal,
+} from './paceGoal';
 
 test.each([
   [330, 1, 'km', '5:35'],
@@ -27,4 +33,8 @@ test('a finish time stays within 2:30-15:00 per kilometre', () => {
 
 test('a goal for another distance keeps the pace', () => {
   expect(createGoalAtPace(300, 10_000, 'km').targetTimeS).toBe(3000);
+});
+
+test('the target band of 5:00 per km is 4:51 to 5:09', () => {
+  expect(getTargetBandSPerKm(createPaceGoal(300))).toEqual([291, 309]);
 });

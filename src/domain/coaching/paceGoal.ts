@@ -95,3 +95,9 @@ export function formatTargetDistance(distanceM: number, units: Units): string {
   const race = RACE_DISTANCES.find(candidate => candidate.distanceM === distanceM);
   return race?.name ?? formatDistanceWithUnit(distanceM, units, 2);
 }
+
+/** Returns the fastest and the slowest pace that are on target. */
+export function getTargetBandSPerKm({targetPaceS, tolerancePct}: PaceGoal): [number, number] {
+  const toleranceS = (targetPaceS * tolerancePct) / 100;
+  return [targetPaceS - toleranceS, targetPaceS + toleranceS];
+}

@@ -1,9 +1,13 @@
 import type {Cue} from '../model/cue';
-import {DEVICE_NAMES, INSOLE_BY_FOOT, type DeviceKind, type Foot} from '../model/device';
+import {DEVICE_NAMES, type DeviceKind, type Foot, INSOLE_BY_FOOT} from '../model/device';
 import type {RunType} from '../model/run';
 
 /** A battery at or under this level gets one warning per run. */
 export const LOW_BATTERY_PCT = 10;
+
+export function isBatteryLow(batteryPct: number | null): boolean {
+  return batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
+}
 
 function createWarning(code: string, title: string, detail: string, spokenDetail = ''): Cue {
   return {type: 'warning', code, title, detail, speechText: `${title}. ${spokenDetail}`.trim()};

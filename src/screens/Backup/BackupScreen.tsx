@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {type IconName, IconTile} from '../../components/Icon';
 import {type Message, Notice} from '../../components/Notice';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -16,7 +17,7 @@ import type {RootScreenProps} from '../../navigation/routes';
 import {useAccountSelector} from '../../store/hooks';
 import {MAX_BACKUP_SIZE_GB} from '../../tasks/backup/backupError';
 import type {RestoreResult} from '../../tasks/backup/restoreBackup';
-import {RADIUS, SPACING, useTheme} from '../../theme';
+import {SPACING} from '../../theme';
 import {BackupErrorNotice} from './BackupErrorNotice';
 
 function describeRestore({addedRunCount, existingRunCount}: RestoreResult): Message {
@@ -112,17 +113,12 @@ function ActionCard({icon, title, status, children}: ActionCardProps): ReactElem
 }
 
 function RestoreProgress({progressPct}: {progressPct: number | null}): ReactElement {
-  const {colors} = useTheme();
   const label =
     progressPct === null ? 'Checking the file…' : `Restoring… ${Math.round(progressPct)}%`;
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.progress}>
       <Text variant="bodyStrong">{label}</Text>
-      <View style={[styles.bar, {backgroundColor: colors.track}]}>
-        <View
-          style={[styles.bar, {width: `${progressPct ?? 0}%`, backgroundColor: colors.primary}]}
-        />
-      </View>
+      <ProgressBar progress={(progressPct ?? 0) / 100} />
       <Text variant="detail">Please stay on this screen until it’s done.</Text>
     </View>
   );
@@ -132,5 +128,4 @@ const styles = StyleSheet.create({
   card: {gap: SPACING.md},
   heading: {flex: 1},
   progress: {gap: SPACING.sm},
-  bar: {height: 8, borderRadius: RADIUS.pill},
 });

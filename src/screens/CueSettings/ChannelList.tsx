@@ -1,8 +1,8 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {BadgeButton} from '../../components/Badge';
 import {ListCard} from '../../components/ListCard';
 import {InfoCard} from '../../components/Notice';
+import {OpenSettingsButton} from '../../components/OpenSettingsButton';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useServices} from '../../contexts/services';
 import {CUE_CHANNEL_NAMES, type CueChannelName, type CueSettings} from '../../domain/model/cue';
@@ -67,11 +67,7 @@ export function ChannelList({channels, onChange}: ChannelListProps): ReactElemen
           tone="fair"
           title="Your watch needs notifications"
           detail="Allow them for Instep, and cues will reach your wrist.">
-          <BadgeButton
-            icon="gear"
-            label="Open settings"
-            onPress={() => permissions.openSystemSettings()}
-          />
+          <OpenSettingsButton />
         </InfoCard>
       )}
     </>

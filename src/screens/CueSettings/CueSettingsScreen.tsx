@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useEffect} from 'react';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/ListCard';
@@ -10,6 +9,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {useAccount} from '../../contexts/account';
 import type {CueSettings} from '../../domain/model/cue';
+import {useUpdateSettings} from '../../hooks/account';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useAccountSelector} from '../../store/hooks';
 import {ChannelList} from './ChannelList';
@@ -20,10 +20,9 @@ export function CueSettingsScreen({navigation}: RootScreenProps<'CueSettings'>):
   const account = useAccount();
   const settings = useAccountSelector(state => state.settings.cues);
   const visibleCue = useAccountSelector(state => state.cue.visibleCue);
-  const {mutate: saveSettings, isError} = useMutation({
-    mutationFn: (patch: Partial<CueSettings>) =>
-      account.updateSettings({cues: {...settings, ...patch}}),
-  });
+  const {mutate: updateSettings, isError} = useUpdateSettings();
+  const saveSettings = (patch: Partial<CueSettings>): void =>
+    updateSettings({cues: {...settings, ...patch}});
   const hasChannel = Object.values(settings.channels).includes(true);
   useEffect(() => () => account.cues.cancelAll(), [account]);
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Badge, BadgeButton} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {DEVICE_LABELS, formatBattery} from '../../components/devices/deviceLabels';
+import {DEVICE_ICONS, formatBattery} from '../../components/devices/deviceLabels';
 import {IconTile} from '../../components/Icon';
 import {Insole} from '../../components/Insole';
 import {ListCard} from '../../components/ListCard';
@@ -11,7 +11,7 @@ import {ListRow} from '../../components/ListRow';
 import {SaveFailureNotice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
-import type {DeviceKind} from '../../domain/model/device';
+import {DEVICE_NAMES, type DeviceKind} from '../../domain/model/device';
 import {MISSING_VALUE} from '../../domain/units/format';
 import {useForgetDevice} from '../../hooks/devices';
 import {useFormatTimestamp} from '../../hooks/useFormatTimestamp';
@@ -30,11 +30,11 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
   const [isConfirming, setIsConfirming] = useState(false);
   const forgetDevice = useForgetDevice();
   const formatTimestamp = useFormatTimestamp();
-  const {name, icon} = DEVICE_LABELS[kind];
+  const name = DEVICE_NAMES[kind];
   const noun = name.toLowerCase();
   const picture =
     kind === 'hrStrap' ? (
-      <IconTile name={icon} />
+      <IconTile name={DEVICE_ICONS[kind]} />
     ) : (
       <View style={styles.insole}>
         <Insole
@@ -64,7 +64,7 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
           leading={picture}
           title={name}
           detail={device.name}
-          trailing={<Badge {...LINK_BADGES[link]} />}
+          trailing={<Badge {...LINK_BADGES[link]} maxTextScale={1} />}
         />
         <Row align="flex-start" style={styles.details}>
           <DeviceDetail label="Battery" value={formatBattery(device.batteryPct)} />
@@ -108,6 +108,6 @@ function DeviceDetail({label, value}: {label: string; value: string}): ReactElem
 
 const styles = StyleSheet.create({
   insole: {width: 40, alignItems: 'center'},
-  details: {paddingVertical: SPACING.md},
-  detail: {flex: 1},
+  details: {flexWrap: 'wrap', paddingVertical: SPACING.md},
+  detail: {flexGrow: 1},
 });

@@ -17,7 +17,7 @@ export function DevicesScreen({navigation}: RootScreenProps<'Devices'>): ReactEl
         <Notice
           tone="fair"
           title="Bluetooth is off"
-          detail="Switch it on and your devices will reconnect."
+          detail="Turn it on, and your devices will reconnect."
         />
       )}
       {DEVICE_KINDS.map(kind => (

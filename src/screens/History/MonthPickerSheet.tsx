@@ -32,7 +32,8 @@ export function MonthPickerSheet({
     <Sheet title="Go to a month" onClose={onClose}>
       <View style={styles.box}>
         <Picker
-          aria-label="Month"
+          // The library passes only this label to the native view, and drops `aria-label`.
+          accessibilityLabel="Month"
           selectedValue={selectedMonth}
           onValueChange={value => setSelectedMonth(value)}
           dropdownIconColor={colors.primary}

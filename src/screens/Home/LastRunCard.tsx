@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Icon';
 import {Metric} from '../../components/Metric';
+import {PaceResultBadge} from '../../components/PaceResultBadge';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../contexts/account';
 import {formatRelativeDate} from '../../domain/calendar/localDate';
-import type {PaceResult} from '../../domain/coaching/paceResult';
-import {OUTCOME_LABELS} from '../../domain/coaching/paceResultText';
 import {getWeightedMean} from '../../domain/technique/totals';
 import {formatDistance, formatNumber, formatPace} from '../../domain/units/format';
 import {computePaceSPerKm} from '../../domain/units/pace';
@@ -17,17 +15,6 @@ import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useToday} from '../../hooks/useToday';
 import type {LastRun} from '../../tasks/library/runHistory';
 import {SPACING} from '../../theme';
-
-function PaceResultBadge({paceResult}: {paceResult: PaceResult}): ReactElement {
-  const isMet = paceResult.result === 'met';
-  return (
-    <Badge
-      label={OUTCOME_LABELS[paceResult.outcome]}
-      tone={isMet ? 'good' : 'fair'}
-      icon={isMet ? 'check' : undefined}
-    />
-  );
-}
 
 export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void}): ReactElement {
   const units = useUnits();
@@ -46,7 +33,7 @@ export function LastRunCard({run, onPress}: {run: LastRun; onPress: () => void})
             {run.title}
           </Text>
         </View>
-        {badge && !isNarrow ? badge : <Icon name="chevron-right" size={13} color="textSecondary" />}
+        {badge && !isNarrow ? badge : <Chevron />}
       </Row>
       <Row gap={SPACING.xs} align="flex-start">
         <Metric

@@ -22,9 +22,9 @@ function summarizePair(
 
 test.each([
   ['Pair insoles', UNPAIRED, UNPAIRED],
-  ['Pair right foot', buildStatus('connected'), UNPAIRED],
+  ['Pair right insole', buildStatus('connected'), UNPAIRED],
   ['Connecting…', buildStatus('connected'), buildStatus('connecting')],
-  ['Left offline', buildStatus('disconnected'), buildStatus('connected')],
+  ['Left not connected', buildStatus('disconnected'), buildStatus('connected')],
   ['Not connected', buildStatus('disconnected'), buildStatus('disconnected')],
   ['L 86% · R —', buildStatus('connected'), buildStatus('connected', null)],
 ])('the insole state reads "%s"', (label, left, right) => {

@@ -1,8 +1,16 @@
-import {formatBattery} from '../../components/devices/deviceLabels';
+import {
+  describeInsoleBatteries,
+  FOOT_NAMES,
+  formatPairLabel,
+} from '../../components/devices/deviceLabels';
 import type {IconName} from '../../components/Icon';
-import {FEET, INSOLE_BY_FOOT, type Foot} from '../../domain/model/device';
-import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
-import type {DevicesState} from '../../store/devicesSlice';
+import {INSOLE_BY_FOOT} from '../../domain/model/device';
+import {
+  selectDisconnectedFeet,
+  selectIsBluetoothUsable,
+  selectUnpairedFeet,
+  type DevicesState,
+} from '../../store/devicesSlice';
 import type {ColorName} from '../../theme';
 
 interface InsoleSummary {
@@ -21,38 +29,34 @@ function buildProblem(
   return {label, spokenLabel: `Insoles: ${label}`, icon, color: 'fair', route};
 }
 
-export function summarizeInsoles({bluetoothState, byKind}: DevicesState): InsoleSummary {
-  const getStatus = (foot: Foot) => byKind[INSOLE_BY_FOOT[foot]];
-  const unpairedFeet = FEET.filter(foot => getStatus(foot).device === null);
+export function summarizeInsoles(devices: DevicesState): InsoleSummary {
+  const unpairedFeet = selectUnpairedFeet(devices);
   if (unpairedFeet.length > 0) {
-    return buildProblem(
-      unpairedFeet.length === 1 ? `Pair ${unpairedFeet[0]} foot` : 'Pair insoles',
-      'circle-plus',
-      'Pairing',
-    );
+    return buildProblem(formatPairLabel(unpairedFeet), 'circle-plus', 'Pairing');
   }
-  if (bluetoothState !== 'on' && bluetoothState !== 'unknown') {
+  if (!selectIsBluetoothUsable(devices)) {
     return buildProblem(
-      bluetoothState === 'off' ? 'Bluetooth off' : 'No Bluetooth',
+      devices.bluetoothState === 'off' ? 'Bluetooth off' : 'No Bluetooth',
       'circle-exclamation',
     );
   }
-  const offlineFeet = FEET.filter(foot => getStatus(foot).link !== 'connected');
-  if (offlineFeet.some(foot => getStatus(foot).link === 'connecting')) {
+  const disconnectedFeet = selectDisconnectedFeet(devices);
+  if (disconnectedFeet.some(foot => devices.byKind[INSOLE_BY_FOOT[foot]].link === 'connecting')) {
     return {...buildProblem('Connecting…', 'rotate'), color: 'textSecondary'};
   }
-  if (offlineFeet.length > 0) {
-    const oneFootLabel = offlineFeet[0] === 'left' ? 'Left offline' : 'Right offline';
-    return buildProblem(offlineFeet.length === 1 ? oneFootLabel : 'Not connected', 'link-slash');
+  if (disconnectedFeet.length > 0) {
+    const oneFootLabel = `${FOOT_NAMES[disconnectedFeet[0]]} not connected`;
+    return buildProblem(
+      disconnectedFeet.length === 1 ? oneFootLabel : 'Not connected',
+      'link-slash',
+    );
   }
-  const batteriesPct = FEET.map(foot => getStatus(foot).device?.batteryPct ?? null);
-  const [left, right] = batteriesPct.map(formatBattery);
-  const isBatteryLow = batteriesPct.some(pct => pct !== null && pct <= LOW_BATTERY_PCT);
+  const {label, spokenLabel, isLow} = describeInsoleBatteries(devices);
   return {
-    label: `L ${left} · R ${right}`,
-    spokenLabel: `Insoles connected. Battery: left ${left}, right ${right}`,
-    icon: isBatteryLow ? 'battery-quarter' : 'circle-check',
-    color: isBatteryLow ? 'poor' : 'good',
+    label,
+    spokenLabel: `Insoles connected. ${spokenLabel}`,
+    icon: isLow ? 'battery-quarter' : 'circle-check',
+    color: isLow ? 'fair' : 'good',
     route: 'Devices',
   };
 }

@@ -1,10 +1,8 @@
-import {useCallback, useSyncExternalStore} from 'react';
-import {useServices} from '../../contexts/services';
 import {getLocalHour} from '../../domain/calendar/localDate';
+import {useLocalTime} from '../../hooks/useLocalTime';
 
-const POLL_INTERVAL_MS = 30_000;
-
-function getGreeting(localHour: number): string {
+function getGreeting(epochMs: number, utcOffsetMinutes: number): string {
+  const localHour = getLocalHour(epochMs, utcOffsetMinutes);
   if (localHour >= 4 && localHour < 12) {
     return 'Good morning';
   }
@@ -12,12 +10,5 @@ function getGreeting(localHour: number): string {
 }
 
 export function useGreeting(): string {
-  const {clock} = useServices();
-  const subscribe = useCallback(
-    (onChange: () => void) => clock.startInterval(onChange, POLL_INTERVAL_MS),
-    [clock],
-  );
-  return useSyncExternalStore(subscribe, () =>
-    getGreeting(getLocalHour(clock.getWallTimeMs(), clock.getUtcOffsetMinutes())),
-  );
+  return useLocalTime(getGreeting);
 }

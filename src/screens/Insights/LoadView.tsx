@@ -5,6 +5,7 @@ import {Metric} from '../../components/Metric';
 import {InfoCard} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
+import {TitledCard} from '../../components/TitledCard';
 import {useUnits} from '../../contexts/account';
 import {describeBaselineWait} from '../../domain/training/healthSummary';
 import type {Insights} from '../../domain/training/insights';
@@ -17,8 +18,7 @@ import {
 import {formatCount, formatDistance} from '../../domain/units/format';
 import type {Tone} from '../../theme';
 import {AdvicePanel} from './AdvicePanel';
-import {InsightCard} from './InsightCard';
-import {LabelledGauge, type GaugeScale} from './LabelledGauge';
+import {type GaugeScale, LabelledGauge} from './LabelledGauge';
 import {RangeCard} from './RangeCard';
 import {WeeklyLoadChart} from './WeeklyLoadChart';
 
@@ -56,7 +56,7 @@ function RatioCard({load}: {load: TrainingLoad}): ReactElement | null {
     return null;
   }
   return (
-    <InsightCard
+    <TitledCard
       title={formatLoadRatio(ratio)}
       subtitle="The last 7 days against the last 4 weeks."
       trailing={<Badge {...STATUS_BADGES[status]} />}>
@@ -78,7 +78,7 @@ function RatioCard({load}: {load: TrainingLoad}): ReactElement | null {
         />
       </Row>
       {status !== 'balanced' && <AdvicePanel advice={LOAD_ADVICE[status]} />}
-    </InsightCard>
+    </TitledCard>
   );
 }
 
@@ -91,12 +91,12 @@ export function LoadView({insights: {load, weeks}, onStartRun}: LoadViewProps): 
   return (
     <>
       <RangeCard load={load} onStartRun={onStartRun} />
-      <InsightCard
+      <TitledCard
         title="Weekly load"
         subtitle="Distance × effort. Faster runs count more."
         trailing={<Text variant="detail">{formatCount(weeks.length, 'week')}</Text>}>
         <WeeklyLoadChart weeks={weeks} />
-      </InsightCard>
+      </TitledCard>
       <RatioCard load={load} />
     </>
   );

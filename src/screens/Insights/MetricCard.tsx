@@ -1,31 +1,27 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {FOOT_NAMES} from '../../components/devices/deviceLabels';
 import {Metric} from '../../components/Metric';
 import {Row} from '../../components/Row';
 import {FootDiagram} from '../../components/technique/FootDiagram';
 import {RatingBadge} from '../../components/technique/RatingBadge';
 import {Text} from '../../components/Text';
-import {FEET, type Foot} from '../../domain/model/device';
+import {TitledCard} from '../../components/TitledCard';
+import {FEET} from '../../domain/model/device';
 import type {FootAverages, TechniqueAverages} from '../../domain/technique/averages';
 import {METRIC_EXPLANATIONS} from '../../domain/technique/guidance';
 import {formatMetric, METRIC_NAMES} from '../../domain/technique/metricFormat';
 import type {TechniqueMetric} from '../../domain/technique/ratings';
 import type {MetricReport, MetricTrend} from '../../domain/training/techniqueReport';
 import {formatNumber, MISSING_VALUE} from '../../domain/units/format';
-import {RADIUS, SPACING, useTheme, type ColorName} from '../../theme';
+import {FOOT_COLORS, RADIUS, SPACING, useTheme} from '../../theme';
 import {AdvicePanel} from './AdvicePanel';
-import {InsightCard} from './InsightCard';
 import {LabelledGauge} from './LabelledGauge';
 import {getGaugeScale, getGaugeValue} from './metricGauges';
 import {Sparkline} from './Sparkline';
 
 /** The sparkline's height spans this many of the smallest changes that count. */
 const SPARKLINE_SPAN_FACTOR = 4;
-
-const FOOT_LEGENDS: Record<Foot, {name: string; color: ColorName}> = {
-  left: {name: 'Left', color: 'leftFoot'},
-  right: {name: 'Right', color: 'rightFoot'},
-};
 
 const FOOT_FORMATTERS: Partial<Record<TechniqueMetric, (foot: FootAverages) => string>> = {
   pronation: foot => `${formatNumber(foot.pronationDeg, 1)}°`,
@@ -50,8 +46,8 @@ function FeetComparison({metric, averages}: FeetProps): ReactElement | null {
     <Row gap={SPACING.lg} style={styles.feet}>
       {FEET.map(foot => (
         <Row key={foot} accessible gap={6}>
-          <View style={[styles.dot, {backgroundColor: colors[FOOT_LEGENDS[foot].color]}]} />
-          <Text variant="detail">{FOOT_LEGENDS[foot].name}</Text>
+          <View style={[styles.dot, {backgroundColor: colors[FOOT_COLORS[foot]]}]} />
+          <Text variant="detail">{FOOT_NAMES[foot]}</Text>
           <Text variant="detailStrong">
             {averages[foot] ? formatFoot(averages[foot]) : MISSING_VALUE}
           </Text>
@@ -64,7 +60,7 @@ function FeetComparison({metric, averages}: FeetProps): ReactElement | null {
 function Trend({trend}: {trend: MetricTrend | null}): ReactElement {
   if (trend === null) {
     return (
-      <Text variant="caption" align="right" style={styles.trendNote}>
+      <Text variant="caption" align="right" maxFontSizeMultiplier={1.1} style={styles.trendNote}>
         Trend after a few more runs
       </Text>
     );
@@ -88,7 +84,7 @@ export function MetricCard({
 }): ReactElement {
   const {metric, rating, guidance, trend} = report;
   return (
-    <InsightCard
+    <TitledCard
       title={METRIC_NAMES[metric]}
       subtitle={METRIC_EXPLANATIONS[metric]}
       trailing={<RatingBadge rating={rating} />}
@@ -115,7 +111,7 @@ export function MetricCard({
           />
         </>
       )}
-    </InsightCard>
+    </TitledCard>
   );
 }
 

@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Metric} from '../../components/Metric';
-import {Row} from '../../components/Row';
+import {StepBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {useUnits} from '../../contexts/account';
 import {describeAcuteDistance, formatDistanceRange} from '../../domain/training/distanceGuide';
 import {describeMissingRuns} from '../../domain/training/healthSummary';
 import {
-  MIN_RANGE_RUN_COUNT,
   type DistanceRange,
+  MIN_RANGE_RUN_COUNT,
   type TrainingLoad,
 } from '../../domain/training/trainingLoad';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
@@ -48,11 +48,9 @@ function RunProgress({load, onStartRun}: RangeCardProps): ReactElement {
       <Text variant="title" role="heading">
         Need more runs
       </Text>
-      <Row aria-hidden gap={SPACING.xs} style={styles.bar}>
-        {Array.from({length: MIN_RANGE_RUN_COUNT}, (_, index) => (
-          <View key={index} style={[styles.step, index < load.runCount && styles.completedStep]} />
-        ))}
-      </Row>
+      <View style={styles.bar}>
+        <StepBar completedCount={load.runCount} stepCount={MIN_RANGE_RUN_COUNT} />
+      </View>
       <Text variant="detail">
         {describeMissingRuns(load)} to go. A range needs {MIN_RANGE_RUN_COUNT} runs in 4 weeks.
       </Text>
@@ -114,7 +112,5 @@ const useStyles = createThemedStyles(({colors}) =>
       borderRadius: RADIUS.pill,
       backgroundColor: colors.primary,
     },
-    step: {flex: 1, height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.divider},
-    completedStep: {backgroundColor: colors.primary},
   }),
 );

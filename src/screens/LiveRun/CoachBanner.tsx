@@ -3,11 +3,12 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {FadeIn, useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
+import {clampValue} from '../../domain/arithmetic';
 import {type ColorName, RADIUS, SPACING, useTheme} from '../../theme';
 import type {BannerContent, BannerTone} from './bannerContent';
 
 const FADE_DURATION_MS = 250;
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = {compact: 1.1, regular: 1.3};
 /** A longer title is set smaller, so that it stays on one line. */
 const MAX_LARGE_TITLE_LENGTH = 14;
 
@@ -39,12 +40,13 @@ export function CoachBanner({
   const backgroundStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(backgroundColor, {duration: FADE_DURATION_MS}),
   }));
-  const height = (isCompact ? 58 : 72) * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const maxTextScale = isCompact ? MAX_TEXT_SCALE.compact : MAX_TEXT_SCALE.regular;
+  const height = (isCompact ? 58 : 72) * clampValue(fontScale, 1, maxTextScale);
   const longTitleVariant = isCompact ? 'bodyStrong' : 'heading';
   const textProps = {
     numberOfLines: 1,
     adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    maxFontSizeMultiplier: maxTextScale,
   };
   return (
     <Animated.View

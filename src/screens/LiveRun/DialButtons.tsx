@@ -55,7 +55,7 @@ export function TreadmillButton({isEstimate}: {isEstimate: boolean}): ReactEleme
       <RoundButton
         icon="gauge-high"
         label="Match treadmill speed"
-        caption="Match"
+        caption={'Match\ntreadmill\nspeed'}
         variant={isEstimate ? 'accent' : 'surface'}
         size={MIN_TOUCH_SIZE}
         onPress={() => setIsOpen(true)}

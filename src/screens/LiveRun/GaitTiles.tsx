@@ -11,12 +11,13 @@ import {
   getZoneLowerLimitBpm,
   HEART_RATE_ZONES,
 } from '../../domain/coaching/heartRateZones';
+import {FEET} from '../../domain/model/device';
 import {formatNumber, MISSING_VALUE} from '../../domain/units/format';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useCurrentYear} from '../../hooks/useToday';
 import {useAccountSelector} from '../../store/hooks';
 import type {LiveRun} from '../../store/liveRunSlice';
-import {HEART_RATE_ZONE_COLORS, RADIUS, SPACING, useTheme} from '../../theme';
+import {FOOT_COLORS, HEART_RATE_ZONE_COLORS, RADIUS, SPACING, useTheme} from '../../theme';
 
 /** Fractions of a form target: half the width of its band, and of the whole gauge. */
 const TARGET_BAND_FRACTION = 0.03;
@@ -73,24 +74,21 @@ function ZoneGauge({bpm}: {bpm: number | null}): ReactElement {
 
 function BalanceBar({leftPct}: {leftPct: number | null}): ReactElement {
   const {colors} = useTheme();
-  const leftShare = leftPct ?? 50;
+  const sharesPct = {left: leftPct ?? 50, right: 100 - (leftPct ?? 50)};
   return (
     <Row gap={3}>
-      <View
-        style={[
-          styles.bar,
-          {flex: leftShare, backgroundColor: leftPct === null ? colors.track : colors.leftFoot},
-        ]}
-      />
-      <View
-        style={[
-          styles.bar,
-          {
-            flex: 100 - leftShare,
-            backgroundColor: leftPct === null ? colors.track : colors.rightFoot,
-          },
-        ]}
-      />
+      {FEET.map(foot => (
+        <View
+          key={foot}
+          style={[
+            styles.bar,
+            {
+              flex: sharesPct[foot],
+              backgroundColor: colors[leftPct === null ? 'track' : FOOT_COLORS[foot]],
+            },
+          ]}
+        />
+      ))}
     </Row>
   );
 }

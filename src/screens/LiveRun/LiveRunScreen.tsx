@@ -5,10 +5,10 @@ import {Metric} from '../../components/Metric';
 import {Row} from '../../components/Row';
 import {ScreenBackground} from '../../components/Screen';
 import {useAccount, useUnits} from '../../contexts/account';
-import {FEET, INSOLE_BY_FOOT} from '../../domain/model/device';
 import {formatDistance, formatDuration} from '../../domain/units/format';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import type {RootScreenProps} from '../../navigation/routes';
+import {selectDisconnectedFeet} from '../../store/devicesSlice';
 import {useAccountSelector} from '../../store/hooks';
 import {SPACING} from '../../theme';
 import {selectBannerContent} from './bannerContent';
@@ -28,10 +28,7 @@ export function LiveRunScreen({navigation}: RootScreenProps<'LiveRun'>): ReactEl
     (previous, next) => next === null || next === previous,
   );
   const cue = useAccountSelector(state => state.cue.visibleCue);
-  const lostFeet = useAccountSelector(
-    state => FEET.filter(foot => state.devices.byKind[INSOLE_BY_FOOT[foot]].link !== 'connected'),
-    shallowEqual,
-  );
+  const lostFeet = useAccountSelector(state => selectDisconnectedFeet(state.devices), shallowEqual);
 
   // Android's back button must not leave a run in progress.
   useEffect(

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Metric} from '../../components/Metric';
 import {ProgressRing} from '../../components/ProgressRing';
+import {Row} from '../../components/Row';
 import {Numeral, Text} from '../../components/Text';
 import {useUnits} from '../../contexts/account';
 import type {GoalProgress} from '../../domain/coaching/goalProgress';
@@ -22,12 +23,12 @@ function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): 
   const {aheadS, projectedFinishS, isReached} = progress;
   const projectionLabel = useIsNarrowScreen() ? 'Finish' : 'Projected';
   return (
-    <>
+    <Row justify="space-between">
       <Metric
         label={Math.round(aheadS) < 0 ? 'Behind' : 'Ahead'}
         value={formatDuration(Math.abs(aheadS))}
         size={size}
-        style={styles.bottomLeft}
+
         testID="live-time-gap"
       />
       <Metric
@@ -35,10 +36,10 @@ function GoalFigures({progress, size}: {progress: GoalProgress; size: number}): 
         value={projectedFinishS === null ? MISSING_VALUE : formatDuration(projectedFinishS)}
         size={size}
         align="flex-end"
-        style={styles.bottomRight}
+
         testID="live-projected-finish"
       />
-    </>
+    </Row>
   );
 }
 
@@ -99,14 +100,10 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
           </View>
         </ProgressRing>
       </View>
-      {run.type === 'indoor' && (
-        <View style={styles.topLeft}>
-          <TreadmillButton isEstimate={isEstimate} />
-        </View>
-      )}
-      <View style={styles.topRight}>
+      <Row align="flex-start" justify={run.type === 'indoor' ? 'space-between' : 'flex-end'}>
+        {run.type === 'indoor' && <TreadmillButton isEstimate={isEstimate} />}
         <MuteButton />
-      </View>
+      </Row>
       {coachStatus.progress && (
         <GoalFigures progress={coachStatus.progress} size={isCompact ? 20 : 26} />
       )}
@@ -115,12 +112,8 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
 }
 
 const styles = StyleSheet.create({
-  dial: {flexGrow: 1, minHeight: MIN_DIAMETER},
+  dial: {flexGrow: 1, minHeight: MIN_DIAMETER, justifyContent: 'space-between'},
   // Positioned absolutely, so that the ring's size cannot feed back into the measured height.
   ring: {position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center'},
   pace: {alignItems: 'center'},
-  topLeft: {position: 'absolute', top: 0, left: 0},
-  topRight: {position: 'absolute', top: 0, right: 0},
-  bottomLeft: {position: 'absolute', bottom: 0, left: 0},
-  bottomRight: {position: 'absolute', bottom: 0, right: 0},
 });

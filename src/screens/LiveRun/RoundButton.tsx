@@ -41,8 +41,9 @@ export function ControlCaption({
   return (
     <Text
       variant={isSmall ? 'caption' : 'captionStrong'}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.15}>
+      align="center"
+      maxFontSizeMultiplier={isSmall ? 1 : 1.15}
+      style={isSmall && styles.smallCaption}>
       {text}
     </Text>
   );
@@ -83,6 +84,7 @@ export function RoundButton({
 const styles = StyleSheet.create({
   button: {alignItems: 'center', gap: SPACING.xs},
   disabled: {opacity: 0.4},
+  smallCaption: {lineHeight: 13},
   slot: {justifyContent: 'center'},
   disc: {alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill},
 });

@@ -69,7 +69,7 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
       title: 'We couldn’t save your run',
       message:
         'It’s paused, and nothing is lost. Keep Instep open, free up some storage on your phone, then try again.',
-      confirmLabel: 'Try again',
+      confirmLabel: 'Retry',
       cancelLabel: 'Back to the run',
       isDestructive: false,
       isBusy: finishing.isPending,

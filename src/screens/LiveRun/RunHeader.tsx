@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Row} from '../../components/Row';
@@ -21,24 +21,37 @@ function formatTitle(goal: PaceGoal | null, units: Units, isCompact: boolean): s
     : `${isCompact ? 'Target' : 'Pace Coach ·'} ${formatPaceWithUnit(goal.targetPaceS, units)}`;
 }
 
+/** Keeps its size under large text, which leaves the title its room. */
+function HeaderBadge(props: ComponentProps<typeof Badge>): ReactElement {
+  return <Badge {...props} maxTextScale={1} />;
+}
+
 function LocationBadge({run}: {run: LiveRun}): ReactElement {
   if (run.type === 'indoor') {
-    return <Badge icon="house" label="Indoor" />;
+    return <HeaderBadge icon="house" label="Indoor" />;
   }
   const hasGps = !run.isLocationRevoked && !run.sample?.isGpsGap;
   return (
-    <Badge icon="location-dot" tone={hasGps ? 'good' : 'fair'} label={hasGps ? 'GPS' : 'No GPS'} />
+    <HeaderBadge
+      icon="location-dot"
+      tone={hasGps ? 'good' : 'fair'}
+      label={hasGps ? 'GPS' : 'No GPS'}
+    />
   );
 }
 
 function InsoleBadge({lostFeet}: {lostFeet: readonly Foot[]}): ReactElement {
   if (lostFeet.length === 0) {
-    return <Badge icon="shoe-prints" tone="good" label="L · R" />;
+    return <HeaderBadge icon="shoe-prints" tone="good" label="L · R" />;
   }
   return lostFeet.length === 1 ? (
-    <Badge icon="shoe-prints" tone="fair" label={lostFeet[0] === 'left' ? 'R only' : 'L only'} />
+    <HeaderBadge
+      icon="shoe-prints"
+      tone="fair"
+      label={lostFeet[0] === 'left' ? 'R only' : 'L only'}
+    />
   ) : (
-    <Badge icon="shoe-prints" tone="poor" label="None" />
+    <HeaderBadge icon="shoe-prints" tone="poor" label="None" />
   );
 }
 
@@ -61,7 +74,7 @@ export function RunHeader({run, lostFeet, isCompact}: RunHeaderProps): ReactElem
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.title}>
         {formatTitle(run.goal, units, isCompact)}
       </Text>

@@ -162,8 +162,8 @@ function findAccuracyBanner({run, lostFeet}: BannerInputs): BannerContent | null
     return {
       tone: 'quiet',
       icon: 'gauge-high',
-      title: 'Match treadmill speed',
-      detail: 'Tap Match for a more exact pace',
+      title: 'Pace is an estimate',
+      detail: 'Tap “Match treadmill speed”',
     };
   }
   return run.coachStatus.isScaleEstablished ? null : MEASURING;

@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Row} from '../../components/Row';
+import {StepBar} from '../../components/ProgressBar';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 
 interface OnboardingPageProps {
   pageIndex: number;
@@ -22,18 +22,15 @@ export function OnboardingPage({
   footer,
   children,
 }: OnboardingPageProps): ReactElement {
-  const styles = useStyles();
   const progress = (
-    <Row
+    <View
       accessible
       role="progressbar"
       aria-label={`Step ${pageIndex + 1} of ${pageCount}`}
-      gap={6}
+
       style={styles.progress}>
-      {Array.from({length: pageCount}, (_, index) => (
-        <View key={index} style={[styles.segment, index <= pageIndex && styles.completedSegment]} />
-      ))}
-    </Row>
+      <StepBar completedCount={pageIndex + 1} stepCount={pageCount} />
+    </View>
   );
   return (
     <Screen header={progress} footer={footer}>
@@ -48,11 +45,8 @@ export function OnboardingPage({
   );
 }
 
-const useStyles = createThemedStyles(({colors}) =>
-  StyleSheet.create({
-    progress: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
-    segment: {flex: 1, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.track},
-    completedSegment: {backgroundColor: colors.primary},
-    heading: {gap: SPACING.sm},
-  }),
-);
+const styles = StyleSheet.create({
+  progress: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
+
+  heading: {gap: SPACING.sm},
+});

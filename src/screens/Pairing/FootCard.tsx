@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Badge} from '../../components/Badge';
 import {Card} from '../../components/Card';
-import {formatBattery} from '../../components/devices/deviceLabels';
+import {FOOT_NAMES} from '../../components/devices/deviceLabels';
 import {Insole} from '../../components/Insole';
 import {Text} from '../../components/Text';
 import {type Foot, INSOLE_BY_FOOT} from '../../domain/model/device';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {useAccountSelector} from '../../store/hooks';
 import {SPACING} from '../../theme';
+import {PairedBadge} from './PairedBadge';
 
 export function FootCard({foot}: {foot: Foot}): ReactElement {
   const device = useAccountSelector(state => state.devices.byKind[INSOLE_BY_FOOT[foot]].device);
@@ -16,12 +17,8 @@ export function FootCard({foot}: {foot: Foot}): ReactElement {
   return (
     <Card style={styles.card}>
       <Insole foot={foot} height={isCompact ? 48 : 136} isActive={device !== null} />
-      <Text variant="bodyStrong">{foot === 'left' ? 'Left' : 'Right'}</Text>
-      {device ? (
-        <Badge tone="good" icon="check" label={`Paired · ${formatBattery(device.batteryPct)}`} />
-      ) : (
-        <Badge label="Not paired yet" />
-      )}
+      <Text variant="bodyStrong">{FOOT_NAMES[foot]}</Text>
+      {device ? <PairedBadge device={device} /> : <Badge label="Not paired" />}
     </Card>
   );
 }

@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {Badge} from '../../components/Badge';
-import {DEVICE_LABELS, formatBattery} from '../../components/devices/deviceLabels';
+import {DEVICE_ICONS, formatBattery} from '../../components/devices/deviceLabels';
 import {Icon, IconTile} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {DEVICE_NAMES} from '../../domain/model/device';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import type {Advertisement} from '../../services/sensorSource';
 import {SPACING} from '../../theme';
@@ -24,7 +25,7 @@ export function NearbyDeviceRow({
   onPair,
 }: NearbyDeviceRowProps): ReactElement {
   const isNarrow = useIsNarrowScreen();
-  const {name, icon} = DEVICE_LABELS[advertisement.kind];
+  const name = DEVICE_NAMES[advertisement.kind];
   return (
     <Touchable
       aria-label={`Pair ${name.toLowerCase()}, ${advertisement.name ?? 'unnamed'}, battery ${formatBattery(advertisement.batteryPct)}`}
@@ -32,12 +33,12 @@ export function NearbyDeviceRow({
       disabled={isDisabled}
       onPress={onPair}>
       <ListRow
-        leading={!isNarrow && <IconTile name={icon} />}
+        leading={!isNarrow && <IconTile name={DEVICE_ICONS[advertisement.kind]} />}
         title={name}
         detail={advertisement.name ?? undefined}
         trailing={
           <Row gap={SPACING.sm}>
-            {!isPairing && (
+            {!isPairing && advertisement.batteryPct !== null && (
               <Row gap={SPACING.xs}>
                 <Icon name="battery-three-quarters" size={13} color="textSecondary" />
                 <Text variant="detail">{formatBattery(advertisement.batteryPct)}</Text>

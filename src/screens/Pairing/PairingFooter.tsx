@@ -1,22 +1,27 @@
 import type {ReactElement} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Button} from '../../components/Button';
-import {FEET, INSOLE_BY_FOOT} from '../../domain/model/device';
+import {formatInsoleNames} from '../../components/devices/deviceLabels';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {selectUnpairedFeet} from '../../store/devicesSlice';
 import {useAccountSelector} from '../../store/hooks';
 
 export function PairingFooter({onDone}: {onDone: () => void}): ReactElement {
-  const byKind = useAccountSelector(state => state.devices.byKind);
+  const unpairedFeet = useAccountSelector(state => selectUnpairedFeet(state.devices), shallowEqual);
   const isCompact = useIsCompactHeight();
-  const missingFeet = FEET.filter(foot => byKind[INSOLE_BY_FOOT[foot]].device === null);
-  if (missingFeet.length === 0) {
+
+  if (unpairedFeet.length === 0) {
     return <Button label="Continue" onPress={onDone} />;
   }
-  const missingTrackers =
-    missingFeet.length === 1 ? `the ${missingFeet[0]} tracker` : 'both trackers';
+
   return (
     <>
       {!isCompact && (
-        <Button label={`Pair ${missingTrackers} to continue`} isDisabled onPress={onDone} />
+        <Button
+          label={`Pair ${formatInsoleNames(unpairedFeet)} to continue`}
+          isDisabled
+          onPress={onDone}
+        />
       )}
       <Button label="Pair later" variant="link" onPress={onDone} />
     </>

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {DEVICE_LABELS, formatBattery} from '../../components/devices/deviceLabels';
+import {DEVICE_ICONS} from '../../components/devices/deviceLabels';
 import {IconTile} from '../../components/Icon';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
@@ -9,18 +8,19 @@ import {InfoCard, Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {SectionLabel} from '../../components/SectionLabel';
 import {Text} from '../../components/Text';
-import {DEVICE_KINDS} from '../../domain/model/device';
+import {DEVICE_KINDS, DEVICE_NAMES} from '../../domain/model/device';
 import {usePairDevice} from '../../hooks/devices';
 import {useAccountSelector} from '../../store/hooks';
 import {SPACING, useTheme} from '../../theme';
 import {FootCard} from './FootCard';
 import {NearbyDeviceRow} from './NearbyDeviceRow';
+import {PairedBadge} from './PairedBadge';
 import {ScanProblemCard} from './ScanProblemCard';
 import {useDeviceScan} from './useDeviceScan';
 
 export const PAIRING_HEADING = {
   title: 'Pair your insoles',
-  description: 'Take a few steps to wake both trackers.',
+  description: 'Take a few steps to wake both of them.',
 };
 
 export function PairingPanel(): ReactElement {
@@ -34,15 +34,9 @@ export function PairingPanel(): ReactElement {
       {strap && (
         <ListCard>
           <ListRow
-            leading={<IconTile name={DEVICE_LABELS.hrStrap.icon} />}
-            title={DEVICE_LABELS.hrStrap.name}
-            trailing={
-              <Badge
-                tone="good"
-                icon="check"
-                label={`Paired · ${formatBattery(strap.batteryPct)}`}
-              />
-            }
+            leading={<IconTile name={DEVICE_ICONS.hrStrap} />}
+            title={DEVICE_NAMES.hrStrap}
+            trailing={<PairedBadge device={strap} />}
           />
         </ListCard>
       )}
@@ -90,7 +84,7 @@ function NearbyDevices(): ReactElement | null {
       />
       {pairDevice.isError && (
         <Notice
-          title={`We couldn’t connect to the ${DEVICE_LABELS[pairDevice.variables.kind].name.toLowerCase()}`}
+          title={`We couldn’t connect to the ${DEVICE_NAMES[pairDevice.variables.kind].toLowerCase()}`}
           detail="Bring it close to your phone, then tap Pair again."
         />
       )}

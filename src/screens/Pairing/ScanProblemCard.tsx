@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {BadgeButton} from '../../components/Badge';
 import type {IconName} from '../../components/Icon';
 import {InfoCard} from '../../components/Notice';
-import {useServices} from '../../contexts/services';
+import {OpenSettingsButton} from '../../components/OpenSettingsButton';
 import type {ScanProblem} from './useDeviceScan';
 
 type Problem = ScanProblem | 'nothingFound';
@@ -11,12 +11,12 @@ const MESSAGES: Record<Problem, {icon: IconName; title: string; detail: string}>
   nothingFound: {
     icon: 'magnifying-glass',
     title: 'Nothing found nearby',
-    detail: 'Check that the trackers are charged, clipped in and close to your phone.',
+    detail: 'Check that each insole’s tracker is charged, clipped in and close to your phone.',
   },
   bluetoothOff: {
     icon: 'tower-broadcast',
     title: 'Bluetooth is off',
-    detail: 'Switch it on in your phone’s settings, and we’ll start searching.',
+    detail: 'Turn it on in your phone’s settings, and we’ll start searching.',
   },
   unauthorized: {
     icon: 'lock',
@@ -50,16 +50,9 @@ export function ScanProblemCard({
   problem: Problem;
   onRetry: () => void;
 }): ReactElement {
-  const {permissions} = useServices();
   return (
     <InfoCard tone="fair" {...MESSAGES[problem]}>
-      {problem === 'unauthorized' && (
-        <BadgeButton
-          icon="gear"
-          label="Open settings"
-          onPress={() => permissions.openSystemSettings()}
-        />
-      )}
+      {problem === 'unauthorized' && <OpenSettingsButton />}
       {RETRYABLE_PROBLEMS.includes(problem) && (
         <BadgeButton icon="rotate-right" label="Search again" onPress={onRetry} />
       )}

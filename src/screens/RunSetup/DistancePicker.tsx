@@ -28,7 +28,10 @@ function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}>
-      <Text variant="detailStrong" color={isSelected ? 'onPrimary' : 'primary'}>
+      <Text
+        maxFontSizeMultiplier={1.1}
+        variant="detailStrong"
+        color={isSelected ? 'onPrimary' : 'primary'}>
         {label}
       </Text>
     </Touchable>

@@ -14,7 +14,7 @@ import {
   RACE_DISTANCES,
 } from '../../domain/coaching/paceGoal';
 import type {FormTargets, PaceGoal} from '../../domain/model/run';
-import type {PaceSuggestion} from '../../domain/training/paceSuggestion';
+import {MIN_SOURCE_DISTANCE_M, type PaceSuggestion} from '../../domain/training/paceSuggestion';
 import {
   formatDistanceWithUnit,
   formatDuration,
@@ -76,7 +76,7 @@ export function GoalCard({goal, formTargets, suggestion, onChange}: GoalCardProp
   return (
     <Card style={styles.card}>
       <Row justify="space-between" gap={SPACING.sm}>
-        <Text variant="label" style={styles.label}>
+        <Text variant="label" maxFontSizeMultiplier={1.1} style={styles.label}>
           {hasDistance
             ? `${formatTargetDistance(goal.targetDistanceM, units)} finish time`
             : 'Target pace'}
@@ -84,7 +84,7 @@ export function GoalCard({goal, formTargets, suggestion, onChange}: GoalCardProp
         <Touchable
           onPress={() => changeDistance(hasDistance ? null : RACE_DISTANCES[0].distanceM)}
           style={styles.link}>
-          <Text variant="detailStrong" color="primary" align="right">
+          <Text variant="detailStrong" color="primary" align="right" maxFontSizeMultiplier={1.1}>
             {hasDistance ? 'Use a pace' : 'Use distance and time'}
           </Text>
         </Touchable>
@@ -101,7 +101,7 @@ export function GoalCard({goal, formTargets, suggestion, onChange}: GoalCardProp
         {suggestion === null && (
           <Row style={styles.suggestion}>
             <Text variant="caption" align="center" style={styles.source}>
-              {`No suggestion yet. It needs a run of ${units === 'km' ? '1 km' : '0.63 mi'} from the last 4\u00A0weeks.`}
+              {`No suggestion yet. It needs a run of over ${formatDistanceWithUnit(MIN_SOURCE_DISTANCE_M, units)} from the last 4\u00A0weeks.`}
             </Text>
           </Row>
         )}
@@ -117,11 +117,13 @@ const useStyles = createThemedStyles(({colors}) =>
     link: {flexShrink: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
     body: {gap: SPACING.sm, paddingBottom: SPACING.xs},
     suggestion: {
+      flexWrap: 'wrap',
+      rowGap: 0,
       minHeight: MIN_TOUCH_SIZE,
       paddingTop: SPACING.xs,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
     },
-    source: {flex: 1},
+    source: {flex: 1, minWidth: 100},
   }),
 );

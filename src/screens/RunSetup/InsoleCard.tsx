@@ -2,25 +2,21 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BadgeButton} from '../../components/Badge';
 import {Card} from '../../components/Card';
+import {FOOT_NAMES, formatPairLabel} from '../../components/devices/deviceLabels';
 import {Insole} from '../../components/Insole';
 import {InfoCard} from '../../components/Notice';
+import {OpenSettingsButton} from '../../components/OpenSettingsButton';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
 import {useAccount} from '../../contexts/account';
-import {useServices} from '../../contexts/services';
 import {DEVICE_NAMES, FEET, type Foot, INSOLE_BY_FOOT} from '../../domain/model/device';
 import type {DeviceStatus} from '../../store/devicesSlice';
 import {useAccountSelector} from '../../store/hooks';
 import {SPACING} from '../../theme';
 
-/** Returns "your right insole" or "both insoles". */
-export function formatInsoleNames(feet: readonly Foot[]): string {
-  return feet.length === 1 ? `your ${feet[0]} insole` : 'both insoles';
-}
-
 function describeConnectedInsole(foot: Foot, {device}: DeviceStatus): string {
   const batteryPct = device?.batteryPct ?? null;
-  return `Your ${foot} is connected${batteryPct === null ? '' : ` at ${batteryPct}%`}.`;
+  return `${FOOT_NAMES[foot]} is connected${batteryPct === null ? '' : ` at ${batteryPct}%`}.`;
 }
 
 interface InsoleCardProps {
@@ -39,7 +35,7 @@ export function InsoleCard({reason, feet, onPair}: InsoleCardProps): ReactElemen
   const subject = feet.length === 1 ? DEVICE_NAMES[INSOLE_BY_FOOT[feet[0]]] : 'Both insoles';
   const sentences = [
     connectedFoot && describeConnectedInsole(connectedFoot, byKind[INSOLE_BY_FOOT[connectedFoot]]),
-    isUnpaired ? 'You need both to start.' : 'Keep your trackers charged and close to your phone.',
+    isUnpaired ? 'You need both to start.' : 'Keep your insoles charged and close to your phone.',
   ];
   return (
     <Card>
@@ -53,15 +49,11 @@ export function InsoleCard({reason, feet, onPair}: InsoleCardProps): ReactElemen
           <Text variant="heading">{`${subject} ${isUnpaired ? 'missing' : 'not connected'}`}</Text>
           <Text variant="detail">{sentences.filter(Boolean).join(' ')}</Text>
           {isUnpaired ? (
-            <BadgeButton
-              icon="link"
-              label={feet.length === 1 ? `Pair ${feet[0]} insole` : 'Pair insoles'}
-              onPress={onPair}
-            />
+            <BadgeButton icon="link" label={formatPairLabel(feet)} onPress={onPair} />
           ) : (
             <BadgeButton
               icon="rotate-right"
-              label={isConnecting ? 'Connecting…' : 'Try again now'}
+              label={isConnecting ? 'Connecting…' : 'Retry'}
               isDisabled={isConnecting}
               onPress={() => devices.reconnectNow()}
             />
@@ -73,7 +65,6 @@ export function InsoleCard({reason, feet, onPair}: InsoleCardProps): ReactElemen
 }
 
 export function BluetoothCard(): ReactElement {
-  const {permissions} = useServices();
   const isUnauthorized = useAccountSelector(
     state => state.devices.bluetoothState === 'unauthorized',
   );
@@ -81,20 +72,16 @@ export function BluetoothCard(): ReactElement {
     <InfoCard
       icon="link-slash"
       tone="fair"
-      title="Instep can’t use Bluetooth"
+      title="Instep needs Bluetooth"
       detail="Allow it, so that your insoles can connect.">
-      <BadgeButton
-        icon="gear"
-        label="Open settings"
-        onPress={() => permissions.openSystemSettings()}
-      />
+      <OpenSettingsButton />
     </InfoCard>
   ) : (
     <InfoCard
       icon="link-slash"
       tone="fair"
       title="Bluetooth is off"
-      detail="Turn it on, and your insoles will connect by themselves."
+      detail="Turn it on, and your insoles will reconnect."
     />
   );
 }

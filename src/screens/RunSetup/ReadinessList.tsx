@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Badge} from '../../components/Badge';
-import {formatBattery} from '../../components/devices/deviceLabels';
+import {describeInsoleBatteries} from '../../components/devices/deviceLabels';
 import {ListCard} from '../../components/ListCard';
 import {ListRow} from '../../components/ListRow';
-import {LOW_BATTERY_PCT} from '../../domain/coaching/warnings';
 import type {RunType} from '../../domain/model/run';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
 import {useAccountSelector} from '../../store/hooks';
@@ -15,13 +15,10 @@ function StatusBadge({icon, ...badge}: ComponentProps<typeof Badge>): ReactEleme
 }
 
 function InsoleRow(): ReactElement {
-  const leftPct = useAccountSelector(
-    state => state.devices.byKind.insoleLeft.device?.batteryPct ?? null,
+  const {label, isLow} = useAccountSelector(
+    state => describeInsoleBatteries(state.devices),
+    shallowEqual,
   );
-  const rightPct = useAccountSelector(
-    state => state.devices.byKind.insoleRight.device?.batteryPct ?? null,
-  );
-  const isLow = [leftPct, rightPct].some(pct => pct !== null && pct <= LOW_BATTERY_PCT);
   return (
     <ListRow
       icon="shoe-prints"
@@ -31,7 +28,7 @@ function InsoleRow(): ReactElement {
         <StatusBadge
           tone={isLow ? 'fair' : 'good'}
           icon={isLow ? 'battery-quarter' : 'check'}
-          label={`L ${formatBattery(leftPct)} · R ${formatBattery(rightPct)}`}
+          label={label}
         />
       }
     />

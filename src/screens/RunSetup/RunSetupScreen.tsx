@@ -1,10 +1,9 @@
 import {type ReactElement, useState} from 'react';
-import {BadgeButton} from '../../components/Badge';
 import {InfoCard} from '../../components/Notice';
+import {OpenSettingsButton} from '../../components/OpenSettingsButton';
 import {Screen} from '../../components/Screen';
 import {type Segment, SegmentedControl} from '../../components/SegmentedControl';
 import {BeforeRunCard} from '../../components/technique/BeforeRunCard';
-import {useServices} from '../../contexts/services';
 import type {RunMode, RunType} from '../../domain/model/run';
 import type {TabScreenProps} from '../../navigation/routes';
 import {useAccountSelector} from '../../store/hooks';
@@ -22,7 +21,6 @@ const MODE_SEGMENTS: ReadonlyArray<Segment<RunMode>> = [
 ];
 
 export function RunSetupScreen({navigation}: TabScreenProps<'Run'>): ReactElement {
-  const {permissions} = useServices();
   const lastSetup = useAccountSelector(state => state.settings.lastRunSetup);
   const isLocationDenied = useAccountSelector(state => state.location.permission === 'denied');
   const [chosenType, setChosenType] = useState<RunType>(lastSetup?.type ?? 'outdoor');
@@ -60,11 +58,7 @@ export function RunSetupScreen({navigation}: TabScreenProps<'Run'>): ReactElemen
           icon="location-dot"
           title="Outdoor runs need your location"
           detail="Precise location measures your distance, and stays on this phone.">
-          <BadgeButton
-            icon="gear"
-            label="Open settings"
-            onPress={() => permissions.openSystemSettings()}
-          />
+          <OpenSettingsButton />
         </InfoCard>
       )}
       <SegmentedControl

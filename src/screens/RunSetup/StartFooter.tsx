@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/Button';
+import {formatInsoleNames} from '../../components/devices/deviceLabels';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {useAccount} from '../../contexts/account';
@@ -10,7 +11,6 @@ import type {RunPlan} from '../../domain/recording/runSampler';
 import {useAccountSelector} from '../../store/hooks';
 import type {RunSetupChoice} from '../../store/settingsSlice';
 import {BatteryGuideSheet} from './BatteryGuideSheet';
-import {formatInsoleNames} from './InsoleCard';
 
 function describeBlocker(blocker: StartBlocker, canStartAnyway: boolean): string {
   switch (blocker.reason) {

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Row} from '../../components/Row';
 import {Numeral, Text} from '../../components/Text';
+import {TitledCard} from '../../components/TitledCard';
 import type {HeartRateSummary} from '../../domain/analysis/heartRateSummary';
 import {HEART_RATE_ZONE_NAMES} from '../../domain/coaching/heartRateZones';
 import {formatDuration, formatNumber} from '../../domain/units/format';
-import {HEART_RATE_ZONE_COLORS, RADIUS, SPACING, useTheme} from '../../theme';
-import {SummaryCard} from './SummaryCard';
+import {HEART_RATE_ZONE_COLORS, SPACING} from '../../theme';
 
 export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): ReactElement {
-  const {colors} = useTheme();
   const longestS = Math.max(1, ...heartRate.zones.map(({durationS}) => durationS));
   return (
-    <SummaryCard
+    <TitledCard
       title="Time in zones"
       trailing={<Text variant="detail">Max {formatNumber(heartRate.maxBpm)} bpm</Text>}>
       {heartRate.zones.map(({zone, durationS}) => (
@@ -26,29 +26,20 @@ export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): Reac
           <Text variant="detail" maxFontSizeMultiplier={1.2} style={styles.name}>
             {HEART_RATE_ZONE_NAMES[zone]}
           </Text>
-          <View style={[styles.track, {backgroundColor: colors.surfaceTinted}]}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(100 * durationS) / longestS}%`,
-                  backgroundColor: colors[HEART_RATE_ZONE_COLORS[zone - 1]],
-                },
-              ]}
-            />
+          <View style={styles.bar}>
+            <ProgressBar progress={durationS / longestS} color={HEART_RATE_ZONE_COLORS[zone - 1]} />
           </View>
           <Numeral size={18} align="right" style={styles.duration}>
             {formatDuration(durationS)}
           </Numeral>
         </Row>
       ))}
-    </SummaryCard>
+    </TitledCard>
   );
 }
 
 const styles = StyleSheet.create({
   name: {width: 72},
-  track: {flex: 1, borderRadius: RADIUS.pill},
-  bar: {height: 10, borderRadius: RADIUS.pill},
-  duration: {minWidth: 58},
+  bar: {flex: 1},
+  duration: {minWidth: 76},
 });

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row} from '../../components/Row';
 import {Numeral, Text} from '../../components/Text';
+import {TitledCard} from '../../components/TitledCard';
 import {useUnits} from '../../contexts/account';
 import type {Lap} from '../../domain/model/run';
 import {formatDistance, formatDuration, formatPace} from '../../domain/units/format';
-import {SummaryCard} from './SummaryCard';
 
 export function LapsCard({laps}: {laps: Lap[]}): ReactElement | null {
   const units = useUnits();
@@ -13,7 +13,7 @@ export function LapsCard({laps}: {laps: Lap[]}): ReactElement | null {
     return null;
   }
   return (
-    <SummaryCard title="Laps">
+    <TitledCard title="Laps">
       <Row aria-hidden>
         {['Lap', units, 'Time', 'Pace'].map((heading, index) => (
           <Text key={heading} variant="label" style={index === 0 ? styles.index : styles.figure}>
@@ -44,7 +44,7 @@ export function LapsCard({laps}: {laps: Lap[]}): ReactElement | null {
           </Row>
         );
       })}
-    </SummaryCard>
+    </TitledCard>
   );
 }
 

@@ -1,37 +1,25 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../components/Badge';
 import {Metric} from '../../components/Metric';
+import {PaceResultBadge} from '../../components/PaceResultBadge';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
+import {TitledCard} from '../../components/TitledCard';
 import {useUnits} from '../../contexts/account';
 import {isDistanceGoal} from '../../domain/coaching/paceGoal';
 import type {PaceResult} from '../../domain/coaching/paceResult';
-import {
-  formatGoal,
-  formatSignedDifference,
-  OUTCOME_LABELS,
-} from '../../domain/coaching/paceResultText';
+import {formatGoal, formatSignedDifference} from '../../domain/coaching/paceResultText';
 import type {PaceGoal} from '../../domain/model/run';
 import {formatDuration, formatNumber, formatPace, MISSING_VALUE} from '../../domain/units/format';
 import {useIsNarrowScreen} from '../../hooks/useIsNarrowScreen';
-import {SummaryCard} from './SummaryCard';
 
 export function PaceResultCard({goal, result}: {goal: PaceGoal; result: PaceResult}): ReactElement {
   const units = useUnits();
   const metric = {size: useIsNarrowScreen() ? 20 : 24, style: styles.metric};
-  const {outcome, differenceS, finishTimeS, onTargetPct} = result;
-  const isMet = outcome === 'onTarget';
+  const {differenceS, finishTimeS, onTargetPct} = result;
+
   return (
-    <SummaryCard
-      title="Pace Coach"
-      trailing={
-        <Badge
-          label={OUTCOME_LABELS[outcome]}
-          tone={isMet ? 'good' : 'fair'}
-          icon={isMet ? 'check' : undefined}
-        />
-      }>
+    <TitledCard title="Pace Coach" trailing={<PaceResultBadge paceResult={result} />}>
       <Text variant="detail">
         Target {formatGoal(goal, units)}, within {goal.tolerancePct}%
       </Text>
@@ -51,7 +39,7 @@ export function PaceResultCard({goal, result}: {goal: PaceGoal; result: PaceResu
         />
         <Metric label="On target" value={formatNumber(onTargetPct)} unit="%" {...metric} />
       </Row>
-    </SummaryCard>
+    </TitledCard>
   );
 }
 

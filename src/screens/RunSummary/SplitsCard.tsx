@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row} from '../../components/Row';
 import {Numeral, Text} from '../../components/Text';
+import {TitledCard} from '../../components/TitledCard';
 import {useUnits} from '../../contexts/account';
 import {useServices} from '../../contexts/services';
 import {clampValue} from '../../domain/arithmetic';
@@ -9,7 +10,6 @@ import type {Split} from '../../domain/model/run';
 import {convertPaceFromUnits} from '../../domain/units/conversion';
 import {formatDistance, formatNumber, formatPace} from '../../domain/units/format';
 import {SPACING, useTheme} from '../../theme';
-import {SummaryCard} from './SummaryCard';
 
 /** A shorter remainder would be listed as "0.00". */
 const MIN_SPLIT_DISTANCE_M = 10;
@@ -34,7 +34,7 @@ export function SplitsCard({splits}: {splits: Split[]}): ReactElement | null {
     split.paceS < fastest.paceS ? split : fastest,
   );
   return (
-    <SummaryCard
+    <TitledCard
       title="Splits"
       trailing={
         wholeSplits.length > 1 && (
@@ -70,7 +70,7 @@ export function SplitsCard({splits}: {splits: Split[]}): ReactElement | null {
           hasHeartRate={hasHeartRate}
         />
       ))}
-    </SummaryCard>
+    </TitledCard>
   );
 }
 
@@ -127,7 +127,7 @@ const CELL_TEXT = {variant: 'detail', maxFontSizeMultiplier: 1.2} as const;
 
 const styles = StyleSheet.create({
   index: {width: 34},
-  pace: {minWidth: 46},
+  pace: {minWidth: 54},
   barTrack: {flex: 1},
   bar: {height: 14, borderRadius: 5},
   figure: {width: 36, textAlign: 'right'},

@@ -5,18 +5,12 @@ import {Row} from '../../components/Row';
 import {FootDiagram} from '../../components/technique/FootDiagram';
 import {RatingBadge} from '../../components/technique/RatingBadge';
 import {Numeral, Text} from '../../components/Text';
-import type {FootStrike} from '../../domain/model/sample';
+import {TitledCard} from '../../components/TitledCard';
 import type {TechniqueAverages} from '../../domain/technique/averages';
+import {findDominantStrike, STRIKE_NAMES} from '../../domain/technique/guidance';
 import {formatMetric, METRIC_NAMES} from '../../domain/technique/metricFormat';
 import {rateMetric, TECHNIQUE_METRICS} from '../../domain/technique/ratings';
 import {SPACING} from '../../theme';
-import {SummaryCard} from './SummaryCard';
-
-const STRIKE_LABELS: Array<[FootStrike, string]> = [
-  ['heel', 'Mostly heel'],
-  ['mid', 'Mostly midfoot'],
-  ['fore', 'Mostly forefoot'],
-];
 
 export function LandingCard({
   technique: {left, right, bothFeet},
@@ -26,26 +20,28 @@ export function LandingCard({
   if (bothFeet === null) {
     return null;
   }
-  const label = STRIKE_LABELS.find(([strike]) => bothFeet.strikeSharesPct[strike] > 50)?.[1];
+  const strike = findDominantStrike(bothFeet);
   return (
-    <SummaryCard title="How you landed" trailing={<Badge label={label ?? 'Mixed'} />}>
+    <TitledCard
+      title="How you landed"
+      trailing={<Badge label={strike ? `Mostly ${STRIKE_NAMES[strike]}` : 'Mixed'} />}>
       <FootDiagram left={left} right={right} />
-    </SummaryCard>
+    </TitledCard>
   );
 }
 
 export function TechniqueCard({technique}: {technique: TechniqueAverages}): ReactElement {
   if (technique.cadenceSpm === null) {
     return (
-      <SummaryCard title="Technique">
+      <TitledCard title="Technique">
         <Text variant="detail">
           Technique is measured while you run, and this one has no running steps.
         </Text>
-      </SummaryCard>
+      </TitledCard>
     );
   }
   return (
-    <SummaryCard title="Technique">
+    <TitledCard title="Technique">
       {TECHNIQUE_METRICS.map(metric => {
         const {value, unit} = formatMetric(metric, technique);
         return (
@@ -58,7 +54,7 @@ export function TechniqueCard({technique}: {technique: TechniqueAverages}): Reac
           </Row>
         );
       })}
-    </SummaryCard>
+    </TitledCard>
   );
 }
 

@@ -33,7 +33,7 @@ export function TotalsCard({summary: {run, gpsGapDistanceM}}: {summary: RunSumma
         size={68}
         testID="summary-distance"
       />
-      <Row align="flex-start" justify="space-between">
+      <Row align="flex-start" style={styles.metrics}>
         <Metric
           label="Time"
           value={formatDuration(run.durationS)}
@@ -80,6 +80,7 @@ function Footnote({icon, text}: {icon: 'stopwatch' | 'shoe-prints'; text: string
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm},
+  metrics: {flexWrap: 'wrap'},
   metric: {flexGrow: 1},
   footnote: {flex: 1},
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Icon';
 import {Avatar} from '../../components/profile/Avatar';
 import {Row} from '../../components/Row';
 import {Text} from '../../components/Text';
@@ -21,7 +21,7 @@ export function ProfileCard({onPress}: {onPress: () => void}): ReactElement {
           </Text>
           <Text variant="detail">{summary}</Text>
         </View>
-        <Icon name="chevron-right" size={13} color="textSecondary" />
+        <Chevron />
       </Row>
     </Card>
   );

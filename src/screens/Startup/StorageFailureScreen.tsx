@@ -36,7 +36,7 @@ export function StorageFailureScreen({reason}: {reason: StorageFailure}): ReactE
         icon="database"
         tone="poor"
         {...MESSAGES[reason]}
-        actionLabel="Try again"
+        actionLabel="Retry"
         actionIcon="rotate-right"
         onAction={() => session.restore()}>
         <Button label="Sign out" variant="link" onPress={() => session.signOut()} />

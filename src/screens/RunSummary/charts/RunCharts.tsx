@@ -2,12 +2,12 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row} from '../../../components/Row';
 import {Text} from '../../../components/Text';
+import {TitledCard} from '../../../components/TitledCard';
 import {useUnits} from '../../../contexts/account';
 import {findNearestPoint} from '../../../domain/analysis/chartAxis';
 import {formatDistanceWithUnit, MISSING_VALUE} from '../../../domain/units/format';
 import type {RunSummary} from '../../../tasks/library/runSummary';
 import {SPACING, useTheme} from '../../../theme';
-import {SummaryCard} from '../SummaryCard';
 import {type ChartModel, listChartModels, listReadings} from './chartModel';
 import {ChartPlot} from './ChartPlot';
 
@@ -41,7 +41,7 @@ export function RunCharts({summary}: {summary: RunSummary}): ReactElement {
           </Text>
         );
         return (
-          <SummaryCard key={model.title} title={model.title} trailing={readout}>
+          <TitledCard key={model.title} title={model.title} trailing={readout}>
             <View accessible role="img" aria-label={describeChart(model)}>
               <ChartPlot
                 model={model}
@@ -55,7 +55,7 @@ export function RunCharts({summary}: {summary: RunSummary}): ReactElement {
                 text={`Target band: ${model.targetBand.map(model.formatValue).join('–')} ${model.unit}`}
               />
             )}
-          </SummaryCard>
+          </TitledCard>
         );
       })}
     </>

@@ -1,6 +1,7 @@
 import {type ChartAxis, computeValueAxis} from '../../../domain/analysis/chartAxis';
 import type {ChartPoint} from '../../../domain/analysis/chartSeries';
 import {clampValue} from '../../../domain/arithmetic';
+import {getTargetBandSPerKm} from '../../../domain/coaching/paceGoal';
 import type {Units} from '../../../domain/model/profile';
 import {convertPaceToUnits} from '../../../domain/units/conversion';
 import {formatDuration, formatNumber} from '../../../domain/units/format';
@@ -54,12 +55,7 @@ export function listChartModels(
       isInverted: true,
       targetBand:
         paceTarget &&
-        [-1, 1].map(sign =>
-          convertPaceToUnits(
-            paceTarget.targetPaceS * (1 + (sign * paceTarget.tolerancePct) / 100),
-            units,
-          ),
-        ),
+        getTargetBandSPerKm(paceTarget).map(paceSPerKm => convertPaceToUnits(paceSPerKm, units)),
       formatValue: formatDuration,
     },
     {

@@ -1,37 +1,7 @@
+import {openRun, saveSheetInput, startRun} from '../support/actions';
 import {expect} from '../support/fixtures';
+import {getButton, getVisibleText} from '../support/locators';
 import {defineScreenshot} from '../support/screenshots';
-import {getButton, getVisibleText, openRun, saveSheetInput} from '../support/steps';
-
-for (const scenarioName of ['history', 'miles'] as const) {
-  defineScreenshot(
-    `history-${scenarioName === 'history' ? 'weeks' : scenarioName}`,
-    async ({app, page}) => {
-      await app.open(scenarioName);
-      await app.openTab('History');
-      await expect(page.getByTestId('history-run').first()).toBeVisible();
-    },
-  );
-}
-
-defineScreenshot('history-empty', async ({app, page}) => {
-  await app.open('no-runs');
-  await app.openTab('History');
-  await expect(getButton(page, 'Restore from a backup')).toBeVisible();
-});
-
-defineScreenshot('history-day', async ({app, page}) => {
-  await app.open('two-runs');
-  await app.openTab('History');
-  await getButton(page, /^Wednesday 14 October/).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-});
-
-defineScreenshot('history-month-picker', async ({app, page}) => {
-  await app.open('long-break');
-  await app.openTab('History');
-  await getButton(page, /^October 2026/).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-});
 
 defineScreenshot('summary-pace-coach', async ({app, page}) => {
   await app.open('history');
@@ -76,3 +46,22 @@ for (const [name, buttonName] of [
     await expect(page.getByRole('dialog')).toBeVisible();
   });
 }
+
+defineScreenshot('summary-corrected-treadmill', async ({app, page}) => {
+  await app.open('two-runs');
+  await openRun(app, page, 1);
+  await getButton(page, /^Enter treadmill distance/).click();
+  await saveSheetInput(page, '4.4');
+  await expect(getVisibleText(page, 'Treadmill distance entered')).toBeVisible();
+});
+
+defineScreenshot('summary-missed-target-without-gps', async ({app, page}) => {
+  await app.open('no-runs');
+  await startRun(app, page, {type: 'Outdoor', targetPace: '5:00'});
+  await app.advanceSeconds(150);
+  await app.updateSimulator({gpsQuality: 'none'});
+  await app.advanceSeconds(90);
+  await app.holdToFinish();
+  await expect(getVisibleText(page, 'without GPS')).toBeVisible();
+  await expect(getVisibleText(page, 'Slower than target')).toBeVisible();
+});
