@@ -4,7 +4,7 @@ import type {DeviceKind} from '../../src/domain/model/device';
 import type {User} from '../../src/domain/model/profile';
 import {computeFormTargets} from '../../src/domain/training/paceSuggestion';
 import type {Services} from '../../src/services';
-import type {Clock} from '../../src/services/clock';
+import {readTimestamp, type Clock} from '../../src/services/clock';
 import {openAccount, type AccountServices} from '../../src/tasks/account/openAccount';
 import type {RunLibrary} from '../../src/tasks/library/runLibrary';
 import {CredentialStore, type Identity} from '../../src/tasks/session/credentialStore';
@@ -71,7 +71,7 @@ async function storeFinishedRun(context: SeedContext, run: ScenarioRun): Promise
 
 function storeDevice({library, clock}: SeedContext, kind: DeviceKind): Promise<void> {
   const {bleId, name, batteryPct} = SIMULATED_DEVICES[kind];
-  const lastSeen = new Date(clock.getWallTimeMs()).toISOString();
+  const lastSeen = readTimestamp(clock);
   return library.saveDevice({
     id: createUuid(),
     kind,

@@ -2,6 +2,7 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useAccount} from '../contexts/account';
 import {useServices} from '../contexts/services';
+import {readTimestamp} from '../services/clock';
 import type {RestoreResult} from '../tasks/backup/restoreBackup';
 
 /** Creates a backup and opens the share sheet. Only a shared backup updates `lastBackupAt`. */
@@ -13,7 +14,7 @@ export function useShareBackup(): UseMutationResult<'shared' | 'cancelled', Erro
       const {path, mimeType} = await account.library.createBackupFile();
       const outcome = await fileDialogs.shareFile(path, mimeType);
       if (outcome === 'shared') {
-        await account.updateSettings({lastBackupAt: new Date(clock.getWallTimeMs()).toISOString()});
+        await account.updateSettings({lastBackupAt: readTimestamp(clock)});
       }
       return outcome;
     },

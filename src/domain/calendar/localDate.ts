@@ -11,13 +11,23 @@ export const DAYS_PER_WEEK = 7;
 const MS_PER_MINUTE = 60_000;
 const MS_PER_DAY = 86_400_000;
 
+/** The UTC fields of the result hold the local time. */
+function shiftToLocalTime(epochMs: number, utcOffsetMinutes: number): Date {
+  return new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE);
+}
+
 export function getLocalDate(epochMs: number, utcOffsetMinutes: number): string {
-  return new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(0, 10);
+  return shiftToLocalTime(epochMs, utcOffsetMinutes).toISOString().slice(0, 10);
 }
 
 /** Returns the local hour, 0-23. */
 export function getLocalHour(epochMs: number, utcOffsetMinutes: number): number {
-  return new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE).getUTCHours();
+  return shiftToLocalTime(epochMs, utcOffsetMinutes).getUTCHours();
+}
+
+/** `date` is a local date or an ISO 8601 timestamp. */
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
 }
 
 /** `dayCount` may be negative. */
@@ -67,11 +77,11 @@ export function formatRelativeDate(localDate: string, today: string): string {
   if (ageDays > 0 && ageDays < DAYS_PER_WEEK) {
     return formatLocalDate(localDate, 'EEEE');
   }
-  const isSameYear = localDate.slice(0, 4) === today.slice(0, 4);
+  const isSameYear = getYear(localDate) === getYear(today);
   return formatLocalDate(localDate, isSameYear ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Returns "07:12". */
 export function formatLocalTime(epochMs: number, utcOffsetMinutes: number): string {
-  return new Date(epochMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString().slice(11, 16);
+  return shiftToLocalTime(epochMs, utcOffsetMinutes).toISOString().slice(11, 16);
 }

@@ -1,6 +1,7 @@
 import {v4 as createUuid, v5 as createNameUuid} from 'uuid';
 import type {Profile, User} from '../../domain/model/profile';
 import type {Services} from '../../services';
+import {readTimestamp} from '../../services/clock';
 import {createAccountStore, type AccountStore} from '../../store/accountStore';
 import {settingsChanged, type Settings} from '../../store/settingsSlice';
 import {userSaved} from '../../store/userSlice';
@@ -131,8 +132,7 @@ async function loadAccount(
 
   async function saveProfile(profile: Profile): Promise<void> {
     const {heightCm, weightKg, birthYear, maxHr, units} = profile;
-    const {id = newUserId, createdAt = new Date(clock.getWallTimeMs()).toISOString()} =
-      store.getState().user ?? {};
+    const {id = newUserId, createdAt = readTimestamp(clock)} = store.getState().user ?? {};
     const savedUser = {id, authSubject, createdAt, heightCm, weightKg, birthYear, maxHr, units};
     await library.saveUser(savedUser);
     store.dispatch(userSaved(savedUser));

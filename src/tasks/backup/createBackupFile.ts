@@ -1,7 +1,6 @@
 import {copyDatabaseToFile} from '../../database/backupFile';
 import type {Database} from '../../database/schema';
-import {getLocalDate} from '../../domain/calendar/localDate';
-import type {Clock} from '../../services/clock';
+import {readLocalDate, type Clock} from '../../services/clock';
 import type {TemporaryFiles} from '../../services/files';
 import type {ShareableFile} from '../export/createExportFile';
 import {convertToBackupError} from './backupError';
@@ -11,7 +10,7 @@ export async function createBackupFile(
   temporaryFiles: TemporaryFiles,
   clock: Clock,
 ): Promise<ShareableFile> {
-  const today = getLocalDate(clock.getWallTimeMs(), clock.getUtcOffsetMinutes());
+  const today = readLocalDate(clock);
   try {
     // A shared file cannot be removed when the share sheet closes, because the receiving app may
     // still be reading it. Removing it here keeps at most one backup on the phone.

@@ -1,7 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {DEVICE_KINDS, DEVICE_NAMES, type Device, type DeviceKind} from '../../domain/model/device';
 import type {Connections} from '../../domain/recording/sensorWarnings';
-import type {Clock} from '../../services/clock';
+import {readTimestamp, type Clock} from '../../services/clock';
 import type {
   Advertisement,
   BluetoothState,
@@ -60,7 +60,7 @@ export class DeviceManager {
   async pair({kind, bleId, name, batteryPct}: Advertisement): Promise<void> {
     const {clock, library} = this.options;
     this.watchBluetooth();
-    const lastSeen = new Date(clock.getWallTimeMs()).toISOString();
+    const lastSeen = readTimestamp(clock);
     const record = {
       id: createUuid(),
       kind,

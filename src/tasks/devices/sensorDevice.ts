@@ -5,7 +5,7 @@ import {
 } from '../../domain/recording/heartRateReading';
 import {parseHeartRateBpm} from '../../domain/sensors/heartRate';
 import {parseStepFrame, type StepFrame} from '../../domain/sensors/insoleProtocol';
-import type {Clock} from '../../services/clock';
+import {readTimestamp, type Clock} from '../../services/clock';
 import type {DeviceDetails, SensorSource} from '../../services/sensorSource';
 import {DeviceConnection} from './deviceConnection';
 
@@ -85,7 +85,7 @@ export class SensorDevice {
 
   /** Applies `patch`, and marks the device as seen now. */
   private updateRecord(patch: Partial<Device>): void {
-    const lastSeen = new Date(this.options.clock.getWallTimeMs()).toISOString();
+    const lastSeen = readTimestamp(this.options.clock);
     this.record = {...this.record, ...patch, lastSeen};
     this.options.onRecordChange();
   }

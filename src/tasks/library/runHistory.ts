@@ -13,6 +13,7 @@ import {requireUser} from '../../database/repositories/users';
 import type {Database} from '../../database/schema';
 import {computeSum} from '../../domain/arithmetic';
 import {addDays, getWeekStart, getWindowStart} from '../../domain/calendar/localDate';
+import {getMonthEnd} from '../../domain/calendar/months';
 import type {PaceResult} from '../../domain/coaching/paceResult';
 import type {Run} from '../../domain/model/run';
 import {
@@ -83,7 +84,10 @@ export async function getHistoryPage(
 }
 
 export async function getMonthTotals(database: Database, month: string): Promise<MonthTotals> {
-  const days = await listDailyTotals(database, {fromDate: `${month}-01`, toDate: `${month}-31`});
+  const days = await listDailyTotals(database, {
+    fromDate: `${month}-01`,
+    toDate: getMonthEnd(month),
+  });
   return {
     days,
     distanceM: computeSum(days.map(day => day.distanceM)),

@@ -11,7 +11,7 @@ import type {Database} from '../../database/schema';
 import {summarizeHeartRate, type HeartRateSummary} from '../../domain/analysis/heartRateSummary';
 import type {RunAnalysis} from '../../domain/analysis/runAnalysis';
 import {applyTreadmillCorrection} from '../../domain/analysis/treadmillCorrection';
-import {addDays} from '../../domain/calendar/localDate';
+import {addDays, getYear} from '../../domain/calendar/localDate';
 import {getMaxHr} from '../../domain/coaching/heartRateZones';
 import type {PaceResult} from '../../domain/coaching/paceResult';
 import {listExportFormats, type ExportFormat} from '../../domain/export/exportFormats';
@@ -61,7 +61,7 @@ export async function getRunSummary(
     fromDate: addDays(run.localDate, -TECHNIQUE_WINDOW_DAYS),
     toDate: run.localDate,
   });
-  const maxHr = getMaxHr(user, Number(run.localDate.slice(0, 4)));
+  const maxHr = getMaxHr(user, getYear(run.localDate));
   return {
     run,
     recordedDistanceM,

@@ -1,3 +1,4 @@
+import {getYear} from '../../domain/calendar/localDate';
 import {createLocationRevokedCue, createStorageFailureCue} from '../../domain/coaching/warnings';
 import type {Cue} from '../../domain/model/cue';
 import {FEET, INSOLE_BY_FOOT} from '../../domain/model/device';
@@ -200,7 +201,7 @@ export class ActiveRun {
     const {sampler, startedAt, store} = this.options;
     const {user, settings} = store.getState();
     if (user !== null) {
-      const todayYear = Number(startedAt.slice(0, 'YYYY'.length));
+      const todayYear = getYear(startedAt);
       const context = {profile: user, minIntervalS: settings.cues.minIntervalS, todayYear};
       this.raiseCues(sampler.coachSample(sample, context), sample.t);
     }

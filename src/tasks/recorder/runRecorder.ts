@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import type {User} from '../../domain/model/profile';
 import {RunSampler, type RunPlan, type StoredProgress} from '../../domain/recording/runSampler';
 import type {BackgroundSession} from '../../services/backgroundSession';
-import type {Clock} from '../../services/clock';
+import {readTimestamp, type Clock} from '../../services/clock';
 import type {LocationSource} from '../../services/locationSource';
 import type {ScreenLock} from '../../services/platform';
 import type {Unsubscribe} from '../../services/unsubscribe';
@@ -136,7 +136,7 @@ export class RunRecorder {
     const plan = {type, goal, formTargets};
     const sampler = await this.createSampler(plan, NO_PROGRESS);
     const id = createUuid();
-    const startedAt = new Date(clock.getWallTimeMs()).toISOString();
+    const startedAt = readTimestamp(clock);
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
     await library.createRun({id, userId: this.getUser().id, startedAt, utcOffsetMinutes, ...plan});
     this.openRun({id, startedAt, plan, sampler, recoveredPauses: null});
