@@ -13,7 +13,7 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-export interface ReleaseBundle {
+interface ReleaseBundle {
   bytecodeBytes: number;
   /** Relative to the project directory, with forward slashes. */
   modulePaths: string[];
@@ -25,7 +25,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
     'node_modules/hermes-compiler/hermesc',
     HERMESC_PATHS[process.platform] ?? 'linux64-bin/hermesc',
   );
-  // The flags of a Gradle release build. The source map takes the debug information out.
+  // The flags of a Gradle release build. The source map flag strips the debug information.
   const flags = ['-w', '-O', '-emit-binary', '-output-source-map'];
   execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath], {stdio: 'inherit'});
 }

@@ -5,9 +5,13 @@ import type {User} from '../../src/domain/model/profile';
 import {computeFormTargets} from '../../src/domain/training/paceSuggestion';
 import type {Services} from '../../src/services';
 import {readTimestamp, type Clock} from '../../src/services/clock';
-import {openAccount, type AccountServices} from '../../src/tasks/account/openAccount';
+import {
+  openAccount,
+  type AccountIdentity,
+  type AccountServices,
+} from '../../src/tasks/account/openAccount';
 import type {RunLibrary} from '../../src/tasks/library/runLibrary';
-import {CredentialStore, type Identity} from '../../src/tasks/session/credentialStore';
+import {CredentialStore} from '../../src/tasks/session/credentialStore';
 import {generateSamples} from '../simulator/generateSamples';
 import {SIMULATED_DEVICES} from '../standIns/fakeSensorSource';
 import {listLapTimesS, listSegments, type ScenarioRun} from './scenarioRun';
@@ -96,7 +100,7 @@ async function storeScenario(context: SeedContext, scenario: Scenario): Promise<
   }
 }
 
-export function getTestLogin(name: ScenarioName): Identity {
+export function getTestLogin(name: ScenarioName): AccountIdentity {
   return {email: `${name}@example.com`, authSubject: `scenario-${name}`};
 }
 

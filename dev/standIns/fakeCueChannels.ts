@@ -5,7 +5,7 @@ import type {VirtualClock} from './virtualClock';
 
 type HardwareChannelName = Exclude<CueChannelName, 'screen'>;
 
-export interface CueLogEntry {
+interface CueLogEntry {
   channel: HardwareChannelName;
   cue: Cue;
   /** `VirtualClock.getElapsedMs()` at the start and at the end of the delivery. */
@@ -26,7 +26,7 @@ export class CueLog {
   }
 }
 
-export class FakeCueChannel implements CueChannel {
+class FakeCueChannel implements CueChannel {
   isConnected = true;
   isFailing = false;
   private endDelivery: (() => void) | null = null;

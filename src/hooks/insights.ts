@@ -3,7 +3,7 @@ import {useAccount} from '../contexts/account';
 import {filterLastDays} from '../domain/calendar/localDate';
 import {TECHNIQUE_WINDOW_DAYS} from '../domain/technique/averages';
 import {computeInsights, type Insights} from '../domain/training/insights';
-import {countRunsAheadAsToday, type TrainingHistory} from '../domain/training/trainingHistory';
+import {clampRunDatesToToday, type TrainingHistory} from '../domain/training/trainingHistory';
 import {useToday} from './useToday';
 
 /** The date is part of the key, so every figure rolls over at midnight. */
@@ -21,7 +21,7 @@ function useTrainingHistory<Result>(
 }
 
 function selectRecentRuns(history: TrainingHistory): TrainingHistory {
-  const {runs} = countRunsAheadAsToday(history);
+  const {runs} = clampRunDatesToToday(history);
   return {...history, runs: filterLastDays(runs, history.today, TECHNIQUE_WINDOW_DAYS)};
 }
 

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Cue} from '../domain/model/cue';
 
-export interface CueState {
+interface CueState {
   /** The cue on the screen channel. */
   visibleCue: Cue | null;
   isMuted: boolean;

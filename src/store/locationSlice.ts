@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {LocationFailure} from '../services/locationSource';
 import type {PermissionStatus} from '../services/permissions';
 
-export interface LocationState {
+interface LocationState {
   /** Null until it has been checked. */
   permission: PermissionStatus | null;
   /** `ready`: a fresh fix passes the accuracy gate. `idle`: nothing is watching, or no permission. */

@@ -1,4 +1,5 @@
 import type {FootStrike} from '../model/sample';
+import {FOOT_STRIKES} from '../sensors/insoleProtocol';
 import {formatNumber} from '../units/format';
 import {
   computeContactAsymmetry,
@@ -49,8 +50,7 @@ const DOMINANT_STRIKE_SHARE_PCT = 50;
 
 /** Returns the strike of more than half of the steps, or null when landings are mixed. */
 export function findDominantStrike({strikeSharesPct}: FootAverages): FootStrike | null {
-  const strikes = ['heel', 'mid', 'fore'] as const;
-  return strikes.find(strike => strikeSharesPct[strike] > DOMINANT_STRIKE_SHARE_PCT) ?? null;
+  return FOOT_STRIKES.find(strike => strikeSharesPct[strike] > DOMINANT_STRIKE_SHARE_PCT) ?? null;
 }
 
 function buildCadenceGuidance(averages: TechniqueAverages, rating: Rating): Guidance {

@@ -9,7 +9,7 @@ import {
 import {computeCurrentWeek, computeLoadWeeks, type CurrentWeek, type LoadWeek} from './loadWeeks';
 import {computePaceSuggestion, type PaceSuggestion} from './paceSuggestion';
 import {computeTechniqueReport, type TechniqueReport} from './techniqueReport';
-import {countRunsAheadAsToday, type TrainingHistory} from './trainingHistory';
+import {clampRunDatesToToday, type TrainingHistory} from './trainingHistory';
 import {computeTrainingLoad, type TrainingLoad} from './trainingLoad';
 
 export interface Insights {
@@ -31,7 +31,7 @@ export interface Insights {
 
 /** `history.runs` must hold every run of the last `INSIGHT_WINDOW_DAYS`, and any dated later. */
 export function computeInsights(history: TrainingHistory): Insights {
-  const rollingHistory = countRunsAheadAsToday(history);
+  const rollingHistory = clampRunDatesToToday(history);
   const technique = computeTechniqueReport(rollingHistory);
   const health = computeHealthScore(rollingHistory);
   const load = computeTrainingLoad(rollingHistory);

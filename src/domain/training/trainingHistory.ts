@@ -17,13 +17,13 @@ export interface TrainingHistory {
 }
 
 /** UTC offsets span 26 hours, so travel moves the date back by at most 2 days. */
-const MAX_TRAVEL_DAYS = 2;
+export const MAX_TRAVEL_DAYS = 2;
 
 /**
- * After travel west, a finished run can be dated after `today`. It has happened all the same, so
- * rolling windows count it as today's. A run dated further ahead came from a wrong clock.
+ * After travel west, a finished run can be dated after `today`. Rolling windows count it as
+ * `today`'s. A run dated more than `MAX_TRAVEL_DAYS` ahead came from a wrong clock, and is unchanged.
  */
-export function countRunsAheadAsToday(history: TrainingHistory): TrainingHistory {
+export function clampRunDatesToToday(history: TrainingHistory): TrainingHistory {
   const {today} = history;
   const latestDate = addDays(today, MAX_TRAVEL_DAYS);
   const runs = history.runs.map(run =>

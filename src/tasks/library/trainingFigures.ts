@@ -5,10 +5,8 @@ import {addDays} from '../../domain/calendar/localDate';
 import {TECHNIQUE_WINDOW_DAYS} from '../../domain/technique/averages';
 import {computeHealthScore} from '../../domain/training/healthScore';
 import {computeRunLoad, MEDIAN_PACE_WINDOW_DAYS} from '../../domain/training/runLoad';
+import {MAX_TRAVEL_DAYS} from '../../domain/training/trainingHistory';
 import {CHRONIC_WINDOW_DAYS} from '../../domain/training/trainingLoad';
-
-/** UTC offsets span 26 hours, so after travel a later run can be dated up to two days earlier. */
-const TRAVEL_MARGIN_DAYS = 2;
 
 /** How far back a run's `load` and `healthSnapshot` read. */
 const LOOKBACK_DAYS = Math.max(MEDIAN_PACE_WINDOW_DAYS, TECHNIQUE_WINDOW_DAYS);
@@ -21,7 +19,7 @@ async function recomputeRange(database: Database, fromDate: string, toDate: stri
   const firstRunDate = await findFirstRunDate(database);
   const storedRuns = await listTrainingRuns(database, {
     fromDate: addDays(fromDate, -LOOKBACK_DAYS),
-    toDate: addDays(toDate, TRAVEL_MARGIN_DAYS),
+    toDate: addDays(toDate, MAX_TRAVEL_DAYS),
   });
   const isInRange = ({localDate}: {localDate: string}): boolean =>
     localDate >= fromDate && localDate <= toDate;
@@ -55,7 +53,7 @@ export async function recomputeTrainingFigures(
   const nextRunDate = (await findFirstRunDate(database, changedDate)) ?? changedDate;
   await recomputeRange(
     database,
-    addDays(changedDate, -TRAVEL_MARGIN_DAYS),
+    addDays(changedDate, -MAX_TRAVEL_DAYS),
     addDays(nextRunDate, INFLUENCE_DAYS),
   );
 }

@@ -1,16 +1,12 @@
 import type {Services} from '../../services';
+import type {AccountIdentity} from '../account/openAccount';
 
 const IDENTITY_KEY = 'identity';
 
-export interface Identity {
-  email: string;
-  authSubject: string;
-}
-
 /**
  * Keeps the token in the keychain, and the identity in ordinary storage. The identity alone opens
- * the runner's data, so a keychain that fails or stays behind on an old phone hides no run, and a
- * keychain entry that survives a reinstall signs nobody in.
+ * the runner's data, so a keychain that fails or is not restored to a new phone hides no run, and a
+ * keychain entry that survives a reinstall restores no session.
  */
 export class CredentialStore {
   private token: string | null = null;
@@ -19,9 +15,9 @@ export class CredentialStore {
     private readonly services: Pick<Services, 'keyValueStore' | 'secureStore' | 'crashReporter'>,
   ) {}
 
-  async readIdentity(): Promise<Identity | null> {
+  async readIdentity(): Promise<AccountIdentity | null> {
     const json = await this.services.keyValueStore.getItem(IDENTITY_KEY);
-    return json === null ? null : (JSON.parse(json) as Identity);
+    return json === null ? null : (JSON.parse(json) as AccountIdentity);
   }
 
   /** Resolves null when there is no token, or the keychain fails; the next call tries it again. */
@@ -30,7 +26,7 @@ export class CredentialStore {
     return this.token;
   }
 
-  async save({email, authSubject}: Identity, token: string): Promise<void> {
+  async save({email, authSubject}: AccountIdentity, token: string): Promise<void> {
     // The previous token goes first, so that a failed write cannot pair it with this identity.
     await this.clearToken();
     await this.services.keyValueStore.setItem(IDENTITY_KEY, JSON.stringify({email, authSubject}));

@@ -3,9 +3,9 @@ import type {TokenResponse} from '../../api/generated';
 import {DatabaseOpenError, type DatabaseOpenFailure} from '../../database/openDatabase';
 import type {Services} from '../../services';
 import type {Unsubscribe} from '../../services/unsubscribe';
-import {type Account, openAccount} from '../account/openAccount';
+import {openAccount, type Account, type AccountIdentity} from '../account/openAccount';
 import {ListenerSet} from '../listenerSet';
-import {CredentialStore, type Identity} from './credentialStore';
+import {CredentialStore} from './credentialStore';
 
 export type StorageFailure = DatabaseOpenFailure | 'deletionFailed';
 
@@ -140,7 +140,7 @@ export class SessionController {
     return this.state.status === 'ready' ? this.state.account : null;
   }
 
-  private async openIdentity(identity: Identity): Promise<void> {
+  private async openIdentity(identity: AccountIdentity): Promise<void> {
     const account = await openAccount(this.services, identity);
     this.generation += 1;
     this.setState({
