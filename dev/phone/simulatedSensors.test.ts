@@ -3,7 +3,7 @@ import {VirtualClock} from '../standIns/virtualClock';
 import {createSimulatedSensors} from './simulatedSensors';
 
 test('a connected insole sends about 86 steps in a minute of the phone clock', async () => {
-  const phoneClock = new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0});
+  const phoneClock = new VirtualClock();
   const listener = {onNotification: jest.fn(), onDisconnect: jest.fn()};
   await createSimulatedSensors(phoneClock).connect(SIMULATED_DEVICES.insoleLeft, listener, {
     isReconnection: false,

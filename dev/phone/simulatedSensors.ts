@@ -9,7 +9,7 @@ const TICK_INTERVAL_MS = 50;
 
 /** Insoles and a strap on a runner who follows `realClock`. They stop whenever its timers do. */
 export function createSimulatedSensors(realClock: Clock): SensorSource {
-  const clock = new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0});
+  const clock = new VirtualClock();
   const standIns = createStandIns(clock);
   startLiveSimulation(new SimulatedRunner({seed: 1}), standIns);
   let lastTickMs = realClock.getMonotonicTimeMs();

@@ -1,5 +1,6 @@
 import {setImmediate as waitForEventLoop} from 'node:timers/promises';
 import type {DatabaseFiles} from '../../src/services/storage';
+import {interceptStatements} from '../standIns/interceptStatements';
 
 /**
  * Runs each statement on a later turn of the event loop, as the phone's SQLite thread does. Virtual
@@ -7,17 +8,5 @@ import type {DatabaseFiles} from '../../src/services/storage';
  * which is several times faster than one transaction per second.
  */
 export function deferStatements(databaseFiles: DatabaseFiles): DatabaseFiles {
-  return {
-    ...databaseFiles,
-    async open(fileName) {
-      const connection = await databaseFiles.open(fileName);
-      return {
-        ...connection,
-        async execute(sql, parameters) {
-          await waitForEventLoop();
-          return connection.execute(sql, parameters);
-        },
-      };
-    },
-  };
+  return interceptStatements(databaseFiles, () => waitForEventLoop());
 }

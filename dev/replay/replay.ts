@@ -82,7 +82,7 @@ export class Replay {
   static async create(
     storage: Pick<AccountServices, 'databaseFiles' | 'temporaryFiles'>,
   ): Promise<Replay> {
-    const standIns = createStandIns(new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0}));
+    const standIns = createStandIns(new VirtualClock());
     const identity = {email: 'replay@example.com', authSubject: 'replay'};
     const databaseFiles = deferStatements(storage.databaseFiles);
     const account = await openAccount({...standIns, ...storage, databaseFiles}, identity);

@@ -1,3 +1,4 @@
+import {METRES_PER_DEGREE} from '../../src/domain/distance/geometry';
 import type {LocationFix} from '../../src/domain/model/sample';
 import {Drift, type Random} from './random';
 
@@ -12,7 +13,6 @@ const GPS_NOISE = {
 export type GpsQuality = keyof typeof GPS_NOISE | 'none';
 
 const ORIGIN = {lat: 52.5145, lon: 13.3501};
-const METERS_PER_DEGREE = 111_195;
 const ERROR_TIME_CONSTANT_S = 25;
 const TURN_TIME_CONSTANT_S = 20;
 const TURN_RATE_RAD_PER_S = 0.015;
@@ -49,8 +49,8 @@ export class SimulatedGps {
     const northM = this.northM + this.northError.advanceSecond(errorM);
     const eastM = this.eastM + this.eastError.advanceSecond(errorM);
     return {
-      lat: ORIGIN.lat + northM / METERS_PER_DEGREE,
-      lon: ORIGIN.lon + eastM / (METERS_PER_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180)),
+      lat: ORIGIN.lat + northM / METRES_PER_DEGREE,
+      lon: ORIGIN.lon + eastM / (METRES_PER_DEGREE * Math.cos((ORIGIN.lat * Math.PI) / 180)),
       accM: Math.round(accM * this.random.drawBetween(0.8, 1.2)),
       speedMps: Math.max(0, speedMps + this.random.drawNormal(speedErrorMps)),
       ageMs: 0,

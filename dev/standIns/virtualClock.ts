@@ -10,7 +10,7 @@ interface Timer {
 
 /** A clock that moves only in `advance`. */
 export class VirtualClock implements Clock {
-  /** Models a locked screen: the app's intervals stop firing, and hardware timeouts go on. */
+  /** Models a locked screen: the app's intervals stop firing, and hardware timeouts still fire. */
   areTimersFrozen = false;
   utcOffsetMinutes: number;
   private elapsedMs = 0;
@@ -18,7 +18,7 @@ export class VirtualClock implements Clock {
   private wallOffsetMs: number;
   private readonly timers = new Set<Timer>();
 
-  constructor({wallTimeMs, utcOffsetMinutes}: {wallTimeMs: number; utcOffsetMinutes: number}) {
+  constructor({wallTimeMs = 0, utcOffsetMinutes = 0} = {}) {
     this.wallOffsetMs = wallTimeMs;
     this.utcOffsetMinutes = utcOffsetMinutes;
   }
@@ -54,14 +54,14 @@ export class VirtualClock implements Clock {
     this.wallOffsetMs += offsetMs;
   }
 
-  /** Passes `durationMs` with the processor suspended: no timer fires, and monotonic time stands still. */
+  /** Passes `durationMs` with the processor suspended: no timer fires, and monotonic time does not advance. */
   sleepDevice(durationMs: number): void {
     this.elapsedMs += durationMs;
     this.sleptMs += durationMs;
     this.timers.forEach(timer => (timer.dueMs += durationMs));
   }
 
-  /** Fires the timers that fall due, in order. Promise callbacks run only after it returns. */
+  /** Fires the timers that are due, in order. Promise callbacks run only after it returns. */
   advance(durationMs: number): void {
     const endMs = this.elapsedMs + durationMs;
     while (this.fireNextTimer(endMs)) {}

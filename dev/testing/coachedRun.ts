@@ -5,8 +5,8 @@ import {
 } from '../../src/domain/coaching/runCoach';
 import type {Cue, CueType} from '../../src/domain/model/cue';
 import type {FootSample, FootStrike, Sample} from '../../src/domain/model/sample';
-
-const CADENCE_SPM = 170;
+import {computeStepLengthCm} from '../../src/domain/technique/expectedForm';
+import {CADENCE_SPM, NO_READINGS} from './steadySamples';
 
 export function createFootSample(strike: FootStrike, meanPronationDeg = 5): FootSample {
   const strikeCounts = {heel: 0, mid: 0, fore: 0, [strike]: 1};
@@ -36,7 +36,7 @@ export class CoachedRun {
     return this.addSamples(durationS, speedMps, {
       paceSPerKm,
       cadenceSpm,
-      stepLengthCm: (6000 * speedMps) / cadenceSpm,
+      stepLengthCm: computeStepLengthCm(speedMps, cadenceSpm),
       footStrike: 'mid',
       pronationDeg: 5,
       balanceLeftPct: 50,
@@ -59,22 +59,10 @@ export class CoachedRun {
     for (let index = 0; index < durationS; index++) {
       const previous = this.samples[this.samples.length - 1] ?? {t: 0, distanceM: 0, movingS: 0};
       const sample: Sample = {
+        ...NO_READINGS,
         t: previous.t + 1,
-        lat: null,
-        lon: null,
-        accM: null,
         distanceM: previous.distanceM + speedMps,
         movingS: previous.movingS + (speedMps > 0 ? 1 : 0),
-        paceSPerKm: null,
-        cadenceSpm: null,
-        stepLengthCm: null,
-        footStrike: null,
-        pronationDeg: null,
-        balanceLeftPct: null,
-        hr: null,
-        isGpsGap: false,
-        left: null,
-        right: null,
         ...fields,
       };
       this.samples.push(sample);

@@ -1,12 +1,39 @@
-import type {FootSample, Sample} from '../../src/domain/model/sample';
+import type {Sample} from '../../src/domain/model/sample';
+import {computeStepLengthCm} from '../../src/domain/technique/expectedForm';
 
 /** `speedMps` 0 is standing. The other fields override the defaults in each sample. */
 type SteadySegment = {durationS: number; speedMps: number} & Partial<Sample>;
 
-const CADENCE_SPM = 170;
+export const CADENCE_SPM = 170;
 
-function buildFootSample(meanContactMs: number): FootSample {
-  return {strikeCounts: {heel: 0, mid: 1, fore: 0}, meanContactMs, meanPronationDeg: 6};
+export const NO_READINGS: Omit<Sample, 't' | 'distanceM' | 'movingS'> = {
+  lat: null,
+  lon: null,
+  accM: null,
+  paceSPerKm: null,
+  cadenceSpm: null,
+  stepLengthCm: null,
+  footStrike: null,
+  pronationDeg: null,
+  balanceLeftPct: null,
+  hr: null,
+  isGpsGap: false,
+  left: null,
+  right: null,
+};
+
+function buildRunningReadings(speedMps: number): Partial<Sample> {
+  const foot = {strikeCounts: {heel: 0, mid: 1, fore: 0}, meanContactMs: 250, meanPronationDeg: 6};
+  return {
+    paceSPerKm: 1000 / speedMps,
+    cadenceSpm: CADENCE_SPM,
+    stepLengthCm: Math.round(computeStepLengthCm(speedMps, CADENCE_SPM)),
+    footStrike: 'mid',
+    pronationDeg: 6,
+    balanceLeftPct: 50,
+    left: foot,
+    right: foot,
+  };
 }
 
 /** Builds noiseless indoor samples with good form, whose totals a reader can compute mentally. */
@@ -17,22 +44,11 @@ export function buildSteadySamples(...segments: SteadySegment[]): Sample[] {
     const isMoving = speedMps > 0;
     for (let second = 1; second <= durationS; second += 1) {
       samples.push({
+        ...NO_READINGS,
         t: start.t + second,
-        lat: null,
-        lon: null,
-        accM: null,
         distanceM: start.distanceM + second * speedMps,
         movingS: start.movingS + (isMoving ? second : 0),
-        paceSPerKm: isMoving ? 1000 / speedMps : null,
-        cadenceSpm: isMoving ? CADENCE_SPM : null,
-        stepLengthCm: isMoving ? Math.round((6000 * speedMps) / CADENCE_SPM) : null,
-        footStrike: isMoving ? 'mid' : null,
-        pronationDeg: isMoving ? 6 : null,
-        balanceLeftPct: isMoving ? 50 : null,
-        hr: null,
-        isGpsGap: false,
-        left: isMoving ? buildFootSample(250) : null,
-        right: isMoving ? buildFootSample(250) : null,
+        ...(isMoving ? buildRunningReadings(speedMps) : {}),
         ...fields,
       });
     }

@@ -3,7 +3,6 @@ import {DEVICE_KINDS} from '../../src/domain/model/device';
 import type {Profile} from '../../src/domain/model/profile';
 import type {Sample} from '../../src/domain/model/sample';
 import type {RunPlan} from '../../src/domain/recording/runSampler';
-import type {DatabaseFiles} from '../../src/services/storage';
 import type {AccountState} from '../../src/store/accountStore';
 import type {LiveRun} from '../../src/store/liveRunSlice';
 import {openAccount, type Account, type AccountIdentity} from '../../src/tasks/account/openAccount';
@@ -12,6 +11,7 @@ import {startLiveSimulation} from '../simulator/liveSimulation';
 import {SimulatedRunner, type RunnerControls} from '../simulator/simulatedRunner';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {SIMULATED_DEVICES} from '../standIns/fakeSensorSource';
+import {interceptStatements} from '../standIns/interceptStatements';
 import {createMemoryStorage, type MemoryStorage} from '../standIns/sqliteInMemory';
 import {VirtualClock} from '../standIns/virtualClock';
 import {flushPromises} from './flushPromises';
@@ -76,7 +76,9 @@ export class TestPhone {
 
   async openAccount(identity = TEST_IDENTITY): Promise<Account> {
     const {temporaryFiles} = this.storage;
-    const databaseFiles = this.createInterceptedFiles();
+    const databaseFiles = interceptStatements(this.storage.databaseFiles, sql =>
+      this.beforeStatement(sql),
+    );
     this.openedAccount = await openAccount(
       {...this.standIns, databaseFiles, temporaryFiles},
       identity,
@@ -137,22 +139,5 @@ export class TestPhone {
 
   listSpokenCodes(): string[] {
     return this.standIns.cueLog.listCodes('speech');
-  }
-
-  private createInterceptedFiles(): DatabaseFiles {
-    const {databaseFiles} = this.storage;
-    return {
-      ...databaseFiles,
-      open: async fileName => {
-        const connection = await databaseFiles.open(fileName);
-        return {
-          ...connection,
-          execute: async (sql, parameters) => {
-            this.beforeStatement(sql);
-            return connection.execute(sql, parameters);
-          },
-        };
-      },
-    };
   }
 }

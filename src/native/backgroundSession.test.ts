@@ -1,4 +1,5 @@
 import {AppState, Platform} from 'react-native';
+import {flushPromises} from '../../dev/testing/flushPromises';
 import {mockNotifeeModule} from '../../dev/testing/mockNotifeeModule';
 import WakeLock from './specs/NativeWakeLock';
 
@@ -12,7 +13,6 @@ const CONNECTED_DEVICE = 16;
 const LOCATION = 8;
 const STATUS = {runType: 'outdoor', isPaused: false, text: '23:31 · 4.26 km'};
 const getNotifications = () => nativeModule.displayNotification.mock.calls.flat();
-const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 
 let statuses;
 let session;

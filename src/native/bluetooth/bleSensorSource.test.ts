@@ -1,5 +1,6 @@
 import {fromByteArray} from 'base64-js';
 import {AppState, DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {flushPromises} from '../../../dev/testing/flushPromises';
 import {HEART_RATE_SERVICE_UUID} from '../../domain/sensors/heartRate';
 import {INSOLE_SERVICE_UUIDS} from '../../domain/sensors/insoleProtocol';
 import {BATTERY_LEVEL, FIRMWARE_REVISION} from './gattProfiles';
@@ -34,7 +35,6 @@ const {createBleSensorSource} = require('./bleSensorSource');
 const ADDRESS = {bleId: 'AA:01', kind: 'insoleLeft'};
 const encodeBytes = bytes => fromByteArray(Uint8Array.from(bytes));
 const encodeError = errorCode => JSON.stringify({errorCode});
-const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 const createPendingPromise = () => new Promise(() => {});
 
 let permissions;

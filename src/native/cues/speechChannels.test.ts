@@ -1,5 +1,6 @@
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {isHeadphonesConnected} from 'react-native-device-info';
+import {flushPromises} from '../../../dev/testing/flushPromises';
 
 jest.mock('react-native-device-info', () => ({isHeadphonesConnected: jest.fn()}));
 
@@ -17,7 +18,6 @@ NativeModules.TextToSpeech = nativeModule;
 const {createSpeechChannels} = require('./speechChannels');
 
 const CUE = {speechText: 'Too slow'};
-const flushPromises = () => new Promise(resolve => setTimeout(resolve, 0));
 
 let speech;
 let headphones;

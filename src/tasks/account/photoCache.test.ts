@@ -1,5 +1,4 @@
-import {createStandIns} from '../../../dev/standIns/createStandIns';
-import {VirtualClock} from '../../../dev/standIns/virtualClock';
+import {MemoryKeyValueStore} from '../../../dev/standIns/memoryStores';
 import {flushPromises} from '../../../dev/testing/flushPromises';
 import {PhotoCache} from './photoCache';
 
@@ -7,8 +6,7 @@ let photoCache;
 let api;
 
 beforeEach(() => {
-  const {keyValueStore} = createStandIns(new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0}));
-  photoCache = new PhotoCache(keyValueStore, 'account/');
+  photoCache = new PhotoCache(new MemoryKeyValueStore(), 'account/');
   api = {
     getAccount: jest.fn().mockResolvedValue({photoUpdatedAt: '2027-01-01T00:00:00Z'}),
     getPhotoDataUri: jest.fn().mockResolvedValue('data:photo'),

@@ -11,6 +11,7 @@ import {
 } from '../../../dev/testing/storedRuns';
 import {createTestDirectory, openTestLibrary} from '../../../dev/testing/testLibrary';
 import {TODAY} from '../../../dev/testing/trainingRuns';
+import {createDistanceGoal} from '../../domain/coaching/paceGoal';
 import {computeInsights} from '../../domain/training/insights';
 
 const PAGE_BYTES = 4096;
@@ -43,7 +44,7 @@ function truncateFile(path, endOffset) {
 
 test('a fresh install gets equal runs, insights and calibration', async () => {
   const {library: source} = await openTestLibrary();
-  const goal = {targetPaceS: 330, targetDistanceM: 1000, targetTimeS: 330, tolerancePct: 3};
+  const goal = createDistanceGoal(1000, 330);
   for (const [daysAgo, type] of ['indoor', 'outdoor', 'outdoor'].entries()) {
     const segments = [{durationS: 400, heartRateBpm: 'auto'}];
     const recorded = generateSamples({seed: daysAgo, heightCm: 175, runType: type, segments});

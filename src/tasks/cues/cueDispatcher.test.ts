@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {createFakeCueChannels, CueLog} from '../../../dev/standIns/fakeCueChannels';
 import {VirtualClock} from '../../../dev/standIns/virtualClock';
+import {flushPromises} from '../../../dev/testing/flushPromises';
 import {CUE_CHANNEL_NAMES} from '../../domain/model/cue';
 import {cueSlice} from '../../store/cueSlice';
 import {CueDispatcher} from './cueDispatcher';
@@ -10,9 +11,9 @@ function createCue(type, code = type) {
   return {type, code, title: code, detail: '', speechText: 'five words of spoken text'};
 }
 
-/** Timers stay frozen, as on a locked phone: only `advanceBy` drives the dispatcher. */
+/** Timers stay frozen, as on a locked phone: only `advanceSeconds` drives the dispatcher. */
 function createFixture() {
-  const clock = new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0});
+  const clock = new VirtualClock();
   clock.areTimersFrozen = true;
   const log = new CueLog();
   const store = configureStore({reducer: cueSlice.reducer});
@@ -35,11 +36,11 @@ function createFixture() {
   const deliveredChannels = [];
   dispatcher.onDelivery((_cue, channelName) => deliveredChannels.push(channelName));
 
-  async function advanceBy(durationS) {
+  async function advanceSeconds(durationS) {
     for (let elapsedMs = 0; elapsedMs <= 1000 * durationS; elapsedMs += 250) {
       clock.advance(elapsedMs === 0 ? 0 : 250);
       dispatcher.advanceClock();
-      await new Promise(setImmediate);
+      await flushPromises();
     }
   }
   return {
@@ -51,7 +52,7 @@ function createFixture() {
     crashReporter,
     dispatcher,
     deliveredChannels,
-    advanceBy,
+    advanceSeconds,
   };
 }
 
@@ -62,7 +63,7 @@ beforeEach(() => {
 
 async function dispatchCues(cues, durationS = 10) {
   fixture.dispatcher.dispatch(cues);
-  await fixture.advanceBy(durationS);
+  await fixture.advanceSeconds(durationS);
 }
 
 test('a cue is reported on each of the six enabled channels', async () => {
@@ -128,7 +129,7 @@ test('a warning replaces a pace cue on the screen at once', async () => {
 test('a cue leaves the screen after 8 s', async () => {
   await dispatchCues([createCue('split')], 7);
   expect(fixture.store.getState().visibleCue).not.toBeNull();
-  await fixture.advanceBy(1);
+  await fixture.advanceSeconds(1);
   expect(fixture.store.getState().visibleCue).toBeNull();
 });
 
@@ -140,19 +141,19 @@ describe('with a hung utterance', () => {
   });
 
   test('the timeout cancels it, which restores the music, and the next cue is spoken', async () => {
-    await fixture.advanceBy(16);
+    await fixture.advanceSeconds(16);
     expect(fixture.channels.speech.cancel).toHaveBeenCalledTimes(1);
     expect(fixture.log.listCodes('speech')).toEqual(['split']);
   });
 
   test('other channels are not delayed', async () => {
-    await fixture.advanceBy(4);
+    await fixture.advanceSeconds(4);
     expect(fixture.log.listCodes('vibration')).toEqual(['warning', 'split']);
   });
 
   test('a stale cue is dropped, so unlocking the phone plays no backlog', async () => {
     fixture.clock.advance(60_000);
-    await fixture.advanceBy(10);
+    await fixture.advanceSeconds(10);
     expect(fixture.log.listCodes('speech')).toEqual([]);
   });
 
@@ -174,7 +175,7 @@ test('a failing channel is reported and affects no other', async () => {
 test('mute ends the utterance in progress and drops the queued ones', async () => {
   await dispatchCues([createCue('split'), createCue('pace')], 0.5);
   fixture.dispatcher.setMuted(true);
-  await fixture.advanceBy(10);
+  await fixture.advanceSeconds(10);
   expect(fixture.log.entries.filter(entry => entry.channel === 'speech')).toMatchObject([
     {endMs: 500},
   ]);
@@ -189,14 +190,14 @@ test('mute leaves the silent channels on', async () => {
 test('the test cue plays with pace cues off', async () => {
   fixture.settings.types.pace = false;
   fixture.dispatcher.playTestCue();
-  await fixture.advanceBy(5);
+  await fixture.advanceSeconds(5);
   expect(fixture.log.listCodes('speech')).toEqual(['test']);
 });
 
 test('cancelAll clears the screen and the queues', async () => {
   await dispatchCues([createCue('split'), createCue('pace')], 0);
   fixture.dispatcher.cancelAll();
-  await fixture.advanceBy(10);
+  await fixture.advanceSeconds(10);
   expect(fixture.store.getState().visibleCue).toBeNull();
   expect(fixture.log.listCodes('speech')).toEqual(['split']);
 });

@@ -6,8 +6,7 @@ import {parse as parseCsv} from 'csv-parse/sync';
 import {buildSteadySamples} from '../../../dev/testing/steadySamples';
 import {storeFinishedRun} from '../../../dev/testing/storedRuns';
 import {openTestLibrary} from '../../../dev/testing/testLibrary';
-
-const METRES_PER_DEGREE = 111_195;
+import {METRES_PER_DEGREE} from '../../domain/distance/geometry';
 
 /** 1,000 m north in 300 s, a pause of 120 s, and 1,000 m in 300 s, from 07:00:00. */
 const PAUSED_RUN = {

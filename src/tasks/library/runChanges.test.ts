@@ -4,13 +4,14 @@ import {generateSamples} from '../../../dev/simulator/generateSamples';
 import {buildSteadySamples} from '../../../dev/testing/steadySamples';
 import {LIBRARY_FILE_NAME, storeFinishedRun} from '../../../dev/testing/storedRuns';
 import {openTestLibrary} from '../../../dev/testing/testLibrary';
+import {createPaceGoal} from '../../domain/coaching/paceGoal';
 import {CALIBRATION_RUN_COUNT} from '../../domain/distance/calibration';
 
 /** 4 km at 4:10/km, against a target of 3:20/km. */
 const TREADMILL_RUN = {
   samples: buildSteadySamples({durationS: 1000, speedMps: 4, hr: 150}),
   lapTimesS: [500],
-  goal: {targetPaceS: 200, targetDistanceM: null, targetTimeS: null, tolerancePct: 3},
+  goal: createPaceGoal(200),
 };
 
 async function openWithRun(options = {}) {

@@ -7,8 +7,9 @@ import {
 } from '../../../dev/testing/storedRuns';
 import {openTestLibrary} from '../../../dev/testing/testLibrary';
 import {TODAY} from '../../../dev/testing/trainingRuns';
+import {createPaceGoal} from '../../domain/coaching/paceGoal';
 
-const GOAL = {targetPaceS: 250, targetDistanceM: null, targetTimeS: null, tolerancePct: 3};
+const GOAL = createPaceGoal(250);
 
 test('a saved user replaces the previous one', async () => {
   const {library} = await openTestLibrary();

@@ -1,3 +1,4 @@
+import {DEFAULT_PROFILE} from '../../../dev/simulator/simulatedRunner';
 import {createStandIns} from '../../../dev/standIns/createStandIns';
 import {createDiskStorage} from '../../../dev/standIns/sqliteOnDisk';
 import {VirtualClock} from '../../../dev/standIns/virtualClock';
@@ -11,7 +12,6 @@ const CREDENTIALS = {
   email: 'runner@example.com',
   expiresAt: '2027-02-01T00:00:00Z',
 };
-const PROFILE = {heightCm: 176, weightKg: 68, birthYear: 1990, maxHr: null, units: 'km'};
 
 let services;
 let session;
@@ -34,13 +34,13 @@ async function relaunchApp() {
 
 beforeEach(async () => {
   services = {
-    ...createStandIns(new VirtualClock({wallTimeMs: 0, utcOffsetMinutes: 0})),
+    ...createStandIns(new VirtualClock()),
     ...createDiskStorage(createTestDirectory()),
     appInfo: {version: '1.0.0', apiBaseUrl: 'http://127.0.0.1'},
   };
   createSession();
   await session.signIn(CREDENTIALS);
-  await session.getState().account.saveProfile(PROFILE);
+  await session.getState().account.saveProfile(DEFAULT_PROFILE);
 });
 
 afterEach(() => session.getState().account?.close());
