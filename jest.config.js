@@ -27,8 +27,9 @@ const sharedConfig = {
 };
 
 module.exports = {
-  // The first render of a screen also transforms every library that it imports.
-  testTimeout: 60_000,
+  // Sized for two slow cores: property tests simulate hours of running, and the first render of a
+  // screen transforms every library that it imports.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

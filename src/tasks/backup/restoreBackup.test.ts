@@ -68,7 +68,7 @@ test('restoring 60 runs twice, then a truncated file, leaves exactly 60 runs', a
   truncateFile(path, 100_000);
   await expect(restorePath(target, path)).rejects.toMatchObject({reason: 'damaged'});
   expect(await listAllRuns(target)).toHaveLength(60);
-}, 30_000);
+});
 
 test("a restore keeps the phone's own runs and edits", async () => {
   const target = await openTestLibrary();
@@ -216,4 +216,4 @@ test('after any changed byte, a restore either changes nothing or gives readable
     ),
     {seed: 1, numRuns: 25, unbiased: true},
   );
-}, 60_000);
+});

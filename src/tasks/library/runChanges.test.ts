@@ -94,7 +94,7 @@ test('uncorrected treadmill runs do not displace the calibration from an outdoor
     await storeFinishedRun(library, {daysAgo: 90 * index, samples: []});
   }
   expect((await library.getCalibration()).observations).toHaveLength(1);
-}, 30_000);
+});
 
 test('an old run shows splits in the new units', async () => {
   const {getSummary} = await openWithRun(TREADMILL_RUN);

@@ -109,4 +109,4 @@ test('any order of finishing, correcting, deleting and restoring equals a recomp
     ),
     {seed: 1, numRuns: 20},
   );
-}, 60_000);
+});

@@ -147,4 +147,4 @@ test('killed at 200 random points, every relaunch holds the run once and loses a
     phone.startRunner();
   }
   expect([...phases].sort()).toEqual(['afterFinish', 'finish', 'recording']);
-}, 180_000);
+});
