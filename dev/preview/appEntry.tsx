@@ -33,7 +33,7 @@ async function startPreview(): Promise<void> {
 
   const session = new SessionController(services);
   const cues = startCueLog(session, standIns.cueLog);
-  await session.restore();
+  await session.restoreSession();
   mountPage(<App services={services} session={session} />);
   timeDriver.startTicking(() => simulator.getSettings().timeSpeed);
 

@@ -54,7 +54,7 @@ export class RecordingPlayer {
     await this.connectDevices(
       events.some(event => 'device' in event && event.device === 'hrStrap'),
     );
-    await account.recorder.start(await this.createPlan(header));
+    await account.recorder.startRun(await this.createPlan(header));
 
     const startMs = clock.getElapsedMs();
     for (const event of events) {
@@ -68,7 +68,7 @@ export class RecordingPlayer {
         throw new RecordingError(event.lineNumber, getErrorMessage(error));
       }
     }
-    return account.recorder.finish();
+    return account.recorder.finishRun();
   }
 
   private async connectDevices(hasStrap: boolean): Promise<void> {
@@ -76,8 +76,8 @@ export class RecordingPlayer {
     for (const kind of DEVICE_KINDS) {
       standIns.sensorSource.setInRange(kind, true);
       await (kind === 'hrStrap' && !hasStrap
-        ? account.devices.forget(kind)
-        : account.devices.pair(SIMULATED_DEVICES[kind]));
+        ? account.devices.forgetDevice(kind)
+        : account.devices.pairDevice(SIMULATED_DEVICES[kind]));
     }
   }
 
@@ -123,22 +123,22 @@ export class RecordingPlayer {
       case 'clockChange':
         return clock.shiftWallTime(event.offsetMs);
       case 'pause':
-        return recorder.pause();
+        return recorder.pauseRun();
       case 'resume':
-        return recorder.resume();
+        return recorder.resumeRun();
       case 'lap':
         return recorder.markLap();
       case 'finish':
-        return recorder.finish();
+        return recorder.finishRun();
       // A repeated `finish` resolves the same id.
       case 'treadmillDistance':
         // The summary refuses a distance outside this range, and the run stays as it is.
         return (
           isInRange(event.distanceM, DISTANCE_RANGE_M) &&
-          library.correctTreadmillDistance(await recorder.finish(), event.distanceM)
+          library.correctTreadmillDistance(await recorder.finishRun(), event.distanceM)
         );
       case 'delete':
-        return library.deleteRun(await recorder.finish());
+        return library.deleteRun(await recorder.finishRun());
     }
   }
 }

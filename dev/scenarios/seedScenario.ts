@@ -105,7 +105,7 @@ export function getTestLogin(name: ScenarioName): AccountIdentity {
 }
 
 /**
- * Fills empty storage with a scenario's account, which `SessionController.restore` then opens.
+ * Fills empty storage with a scenario's account, which `SessionController.restoreSession` then opens.
  * The test login has no account on the server, so it is left without a token.
  */
 export async function seedScenario(
@@ -126,6 +126,6 @@ export async function seedScenario(
   await account.close();
 
   const credentials = new CredentialStore(services);
-  await credentials.save(identity, '');
+  await credentials.saveCredentials(identity, '');
   await credentials.clearToken();
 }

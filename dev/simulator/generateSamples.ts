@@ -4,11 +4,11 @@ import {MotionTracker} from '../../src/domain/distance/motionTracker';
 import type {Sample} from '../../src/domain/model/sample';
 import {parseHeartRateBpm} from '../../src/domain/sensors/heartRate';
 import {parseStepFrame} from '../../src/domain/sensors/insoleProtocol';
-import {generateSeconds, type RunPlan} from './runPlan';
+import {generateSeconds, type SimulationPlan} from './runPlan';
 
 /** Returns what the app's parsers and motion tracker make of `plan`, without a recorder's I/O. */
 export function generateSamples(
-  plan: RunPlan,
+  plan: SimulationPlan,
   calibration: Calibration = computeCalibration([]),
 ): {samples: Sample[]; evidence: CalibrationEvidence} {
   const tracker = new MotionTracker({runType: plan.runType, heightCm: plan.heightCm, calibration});

@@ -4,7 +4,7 @@ import {SimulatedRunner, type RunnerControls, type SimulatedEvent} from './simul
 /** A part of a run. Its controls stay in force until a later segment changes them. */
 export type RunSegment = {durationS: number} & Partial<RunnerControls>;
 
-export interface RunPlan {
+export interface SimulationPlan {
   seed: number;
   heightCm: number;
   runType: RunType;
@@ -12,7 +12,7 @@ export interface RunPlan {
 }
 
 /** Yields the events of each second of `plan`. An indoor plan has no fixes. */
-export function* generateSeconds(plan: RunPlan): Generator<SimulatedEvent[]> {
+export function* generateSeconds(plan: SimulationPlan): Generator<SimulatedEvent[]> {
   const runner = new SimulatedRunner(plan);
   for (const {durationS, ...controls} of plan.segments) {
     runner.updateControls(plan.runType === 'indoor' ? {...controls, gpsQuality: 'none'} : controls);

@@ -64,9 +64,9 @@ export class FakeSensorSource implements SensorSource {
   startScan(listener: ScanListener): Unsubscribe {
     this.hasBeenAccessed = true;
     this.scanListeners.add(listener);
-    const advertise = (): void => this.advertiseDevices(listener);
-    Promise.resolve().then(advertise);
-    const stopAdvertising = this.clock.startInterval(advertise, ADVERTISING_INTERVAL_MS);
+    const emitAdvertisements = (): void => this.advertiseDevices(listener);
+    Promise.resolve().then(emitAdvertisements);
+    const stopAdvertising = this.clock.startInterval(emitAdvertisements, ADVERTISING_INTERVAL_MS);
     return () => {
       this.scanListeners.delete(listener);
       stopAdvertising();

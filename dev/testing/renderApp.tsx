@@ -49,7 +49,7 @@ export async function renderApp(
   const runner = new SimulatedRunner({seed: 1});
   startLiveSimulation(runner, standIns);
   const session = new SessionController(services);
-  await session.restore();
+  await session.restoreSession();
   await render(<App services={services} session={session} />, {wrapper});
 
   return {

@@ -11,18 +11,18 @@ interface TestLibrary {
   directory: string;
 }
 
-const cleanUpSteps: Array<() => Promise<void> | void> = [];
+const cleanupCallbacks: Array<() => Promise<void> | void> = [];
 
 afterEach(async () => {
-  for (const step of cleanUpSteps.splice(0).reverse()) {
-    await step();
+  for (const callback of cleanupCallbacks.splice(0).reverse()) {
+    await callback();
   }
 });
 
 /** The directory is removed after the test. */
 export function createTestDirectory(): string {
   const directory = mkdtempSync(join(tmpdir(), 'instep-test-'));
-  cleanUpSteps.push(() => rmSync(directory, {recursive: true}));
+  cleanupCallbacks.push(() => rmSync(directory, {recursive: true}));
   return directory;
 }
 
@@ -30,6 +30,6 @@ export function createTestDirectory(): string {
 export async function openTestLibrary(directory = createTestDirectory()): Promise<TestLibrary> {
   const storage = createDiskStorage(directory);
   const library = await openLibraryWithUser(storage);
-  cleanUpSteps.push(library.close);
+  cleanupCallbacks.push(library.close);
   return {library, storage, directory};
 }

@@ -54,7 +54,7 @@ export class TestPhone {
     const account = await phone.openAccount();
     await account.saveProfile(TEST_PROFILE);
     for (const kind of DEVICE_KINDS) {
-      await account.devices.pair(SIMULATED_DEVICES[kind]);
+      await account.devices.pairDevice(SIMULATED_DEVICES[kind]);
     }
     return phone;
   }
@@ -114,7 +114,7 @@ export class TestPhone {
 
   /** Starts an indoor free run unless `plan` says otherwise. */
   startRun(plan: Partial<RunPlan> = {}): Promise<void> {
-    return this.account.recorder.start({type: 'indoor', goal: null, formTargets: null, ...plan});
+    return this.account.recorder.startRun({type: 'indoor', goal: null, formTargets: null, ...plan});
   }
 
   async advanceSeconds(durationS: number): Promise<void> {
@@ -124,7 +124,7 @@ export class TestPhone {
 
   async finishRun(): Promise<RunSummary & {samples: Sample[]}> {
     const {library, recorder} = this.account;
-    const runId = await recorder.finish();
+    const runId = await recorder.finishRun();
     const summary = await library.getRunSummary(runId, 'km');
     if (summary === null) {
       throw new Error(`finish resolved run ${runId}, which has no summary`);

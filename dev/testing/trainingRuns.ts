@@ -32,7 +32,7 @@ export function buildTrainingRun(options: TrainingRunOptions = {}): TrainingRun 
   const distanceM = 1000 * run.distanceKm;
   const movingS = run.distanceKm * run.paceSPerKm;
   const stepCount = (run.cadenceSpm * movingS) / 60;
-  const weighValue = (value: number) => ({sum: value * stepCount, stepCount});
+  const buildWeightedSum = (value: number) => ({sum: value * stepCount, stepCount});
   const buildFoot = (pronationDeg: number, contactSharePct: number): FootTotals => {
     const footStepCount = stepCount / 2;
     const heel = (footStepCount * run.heelStrikePct) / 100;
@@ -61,9 +61,9 @@ export function buildTrainingRun(options: TrainingRunOptions = {}): TrainingRun 
     healthSnapshot: null,
     technique: {
       sampledDistanceM: distanceM,
-      cadenceSpm: weighValue(run.cadenceSpm),
-      stepLengthCm: weighValue(computeStepLengthCm(1000 / run.paceSPerKm, run.cadenceSpm)),
-      balanceLeftPct: weighValue(run.balanceLeftPct),
+      cadenceSpm: buildWeightedSum(run.cadenceSpm),
+      stepLengthCm: buildWeightedSum(computeStepLengthCm(1000 / run.paceSPerKm, run.cadenceSpm)),
+      balanceLeftPct: buildWeightedSum(run.balanceLeftPct),
       left: buildFoot(run.leftPronationDeg, run.balanceLeftPct),
       right: buildFoot(run.rightPronationDeg, 100 - run.balanceLeftPct),
     },

@@ -5,10 +5,10 @@ import type {Advertisement} from '../services/sensorSource';
 
 export function usePairDevice(): UseMutationResult<void, Error, Advertisement> {
   const {devices} = useAccount();
-  return useMutation({mutationFn: advertisement => devices.pair(advertisement)});
+  return useMutation({mutationFn: advertisement => devices.pairDevice(advertisement)});
 }
 
 export function useForgetDevice(): UseMutationResult<void, Error, DeviceKind> {
   const {devices} = useAccount();
-  return useMutation({mutationFn: kind => devices.forget(kind)});
+  return useMutation({mutationFn: kind => devices.forgetDevice(kind)});
 }

@@ -8,7 +8,7 @@ jest.mock('@sentry/react-native', () => {
   // The SDK starts a cleanup interval on import.
   jest.useFakeTimers({advanceTimers: true});
   const sdk = jest.requireActual('@sentry/react-native');
-  const transport = () => ({
+  const createTransport = () => ({
     send: async envelope => mockEnvelopes.push(envelope) && {},
     flush: async () => true,
   });
@@ -19,7 +19,7 @@ jest.mock('@sentry/react-native', () => {
     init: jest.fn(options =>
       sdk.init({
         ...options,
-        transport,
+        transport: createTransport,
         enableNative: false,
         patchGlobalPromise: false,
         // This development-only integration sends stack traces to Metro.

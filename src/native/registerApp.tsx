@@ -7,7 +7,7 @@ import {SessionController} from '../tasks/session/sessionController';
 /** The session lives outside React, so a run goes on when Android destroys the activity. */
 export function registerApp(services: Services): void {
   const session = new SessionController(services);
-  session.restore();
+  session.restoreSession();
   const Root = () => <App services={services} session={session} />;
   AppRegistry.registerComponent(appName, () => Root);
 }

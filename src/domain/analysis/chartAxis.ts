@@ -33,14 +33,15 @@ export function computeValueAxis(
     value => value <= median * MAX_RATIO_TO_MEDIAN && value >= median / MAX_RATIO_TO_MEDIAN,
   );
   // The margin keeps a constant line off the chart's edge.
-  const lowest = Math.min(median, ...typicalValues, ...requiredValues) - 1;
-  const highest = Math.max(median, ...typicalValues, ...requiredValues) + 1;
+  const minValue = Math.min(median, ...typicalValues, ...requiredValues) - 1;
+  const maxValue = Math.max(median, ...typicalValues, ...requiredValues) + 1;
   const step =
     VALUE_STEPS.find(
       candidate =>
-        Math.ceil(highest / candidate) - Math.floor(lowest / candidate) <= MAX_VALUE_INTERVAL_COUNT,
+        Math.ceil(maxValue / candidate) - Math.floor(minValue / candidate) <=
+        MAX_VALUE_INTERVAL_COUNT,
     ) ?? Math.max(...VALUE_STEPS);
-  const ticks = listMultiples(step, Math.floor(lowest / step), Math.ceil(highest / step));
+  const ticks = listMultiples(step, Math.floor(minValue / step), Math.ceil(maxValue / step));
   return {min: ticks[0], max: ticks[ticks.length - 1], ticks};
 }
 

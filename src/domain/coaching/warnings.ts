@@ -13,7 +13,7 @@ function createWarning(code: string, title: string, detail: string, spokenDetail
   return {type: 'warning', code, title, detail, speechText: `${title}. ${spokenDetail}`.trim()};
 }
 
-export function createInsoleLostCue(foot: Foot): Cue {
+export function createInsoleDisconnectedCue(foot: Foot): Cue {
   return createWarning(
     'insoleDisconnected',
     `${DEVICE_NAMES[INSOLE_BY_FOOT[foot]]} disconnected`,
@@ -22,12 +22,12 @@ export function createInsoleLostCue(foot: Foot): Cue {
   );
 }
 
-export function createBothInsolesLostCue(runType: RunType): Cue {
+export function createBothInsolesDisconnectedCue(runType: RunType): Cue {
   const detail = runType === 'outdoor' ? 'Still recording with GPS.' : 'Only time counts for now.';
   return createWarning('insoleDisconnected', 'Both insoles disconnected', detail, detail);
 }
 
-export function createInsoleBackCue(foot: Foot): Cue {
+export function createInsoleReconnectedCue(foot: Foot): Cue {
   return createWarning(
     'insoleReconnected',
     `${DEVICE_NAMES[INSOLE_BY_FOOT[foot]]} reconnected`,
@@ -35,7 +35,7 @@ export function createInsoleBackCue(foot: Foot): Cue {
   );
 }
 
-export function createStrapLostCue(): Cue {
+export function createStrapDisconnectedCue(): Cue {
   return createWarning(
     'strapDisconnected',
     'Heart-rate strap disconnected',
@@ -43,7 +43,7 @@ export function createStrapLostCue(): Cue {
   );
 }
 
-export function createStrapBackCue(): Cue {
+export function createStrapReconnectedCue(): Cue {
   return createWarning('strapReconnected', 'Heart-rate strap reconnected', 'Heart rate is back.');
 }
 

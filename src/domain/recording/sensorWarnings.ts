@@ -1,10 +1,10 @@
 import {
   createBatteryLowCue,
-  createBothInsolesLostCue,
-  createInsoleBackCue,
-  createInsoleLostCue,
-  createStrapBackCue,
-  createStrapLostCue,
+  createBothInsolesDisconnectedCue,
+  createInsoleReconnectedCue,
+  createInsoleDisconnectedCue,
+  createStrapReconnectedCue,
+  createStrapDisconnectedCue,
   isBatteryLow,
 } from '../coaching/warnings';
 import type {Cue} from '../model/cue';
@@ -22,7 +22,7 @@ const STABLE_STRAP_CONNECTION_S = 60;
 /** Decides the warnings about one run's sensors. Each change is announced once. */
 export class SensorWarnings {
   private strapWarning: 'none' | 'active' | 'withdrawn' = 'none';
-  private strapLostS = 0;
+  private strapDisconnectedS = 0;
   private strapConnectedS = 0;
   private hasWarnedOfBattery = false;
 
@@ -39,14 +39,14 @@ export class SensorWarnings {
 
   /** Call it once per recorded second. */
   addSecond(): Cue[] {
-    this.strapLostS = this.connections.hrStrap ? 0 : this.strapLostS + 1;
+    this.strapDisconnectedS = this.connections.hrStrap ? 0 : this.strapDisconnectedS + 1;
     this.strapConnectedS = this.connections.hrStrap ? this.strapConnectedS + 1 : 0;
     if (this.strapConnectedS >= STABLE_STRAP_CONNECTION_S) {
       this.strapWarning = 'none';
     }
     const isWarningDue =
-      this.strapWarning === 'withdrawn' && this.strapLostS >= REPEAT_STRAP_WARNING_DELAY_S;
-    return isWarningDue ? this.warnOfStrap() : [];
+      this.strapWarning === 'withdrawn' && this.strapDisconnectedS >= REPEAT_STRAP_WARNING_DELAY_S;
+    return isWarningDue ? this.raiseStrapWarning() : [];
   }
 
   updateBattery(foot: Foot, batteryPct: number | null): Cue[] {
@@ -62,10 +62,12 @@ export class SensorWarnings {
       foot => connections[INSOLE_BY_FOOT[foot]] !== this.connections[INSOLE_BY_FOOT[foot]],
     );
     if (changedFeet.length > 0 && !connections.insoleLeft && !connections.insoleRight) {
-      return [createBothInsolesLostCue(this.runType)];
+      return [createBothInsolesDisconnectedCue(this.runType)];
     }
     return changedFeet.map(foot =>
-      connections[INSOLE_BY_FOOT[foot]] ? createInsoleBackCue(foot) : createInsoleLostCue(foot),
+      connections[INSOLE_BY_FOOT[foot]]
+        ? createInsoleReconnectedCue(foot)
+        : createInsoleDisconnectedCue(foot),
     );
   }
 
@@ -74,17 +76,17 @@ export class SensorWarnings {
       return [];
     }
     if (!isConnected) {
-      return this.strapWarning === 'none' ? this.warnOfStrap() : [];
+      return this.strapWarning === 'none' ? this.raiseStrapWarning() : [];
     }
     if (this.strapWarning !== 'active') {
       return [];
     }
     this.strapWarning = 'withdrawn';
-    return [createStrapBackCue()];
+    return [createStrapReconnectedCue()];
   }
 
-  private warnOfStrap(): Cue[] {
+  private raiseStrapWarning(): Cue[] {
     this.strapWarning = 'active';
-    return [createStrapLostCue()];
+    return [createStrapDisconnectedCue()];
   }
 }

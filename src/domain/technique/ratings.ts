@@ -37,11 +37,11 @@ function rateValue(value: number | null, {good, fair}: RatingLimits): Rating | n
   if (value === null) {
     return null;
   }
-  const isPastLimit = fair > good ? isAboveLimit : isBelowLimit;
-  if (isPastLimit(value, fair)) {
+  const exceedsLimit = fair > good ? isAboveLimit : isBelowLimit;
+  if (exceedsLimit(value, fair)) {
     return 'poor';
   }
-  return isPastLimit(value, good) ? 'fair' : 'good';
+  return exceedsLimit(value, good) ? 'fair' : 'good';
 }
 
 function rateFootStrike(metrics: FormMetrics): Rating | null {

@@ -54,8 +54,8 @@ function findCadenceChange(comparison: Comparison): Finding | null {
   if (change === null || change * measuredChange <= 0) {
     return null;
   }
-  const size = Math.min(Math.abs(change), Math.abs(measuredChange));
-  const strength = computeStrength('cadence', size);
+  const magnitude = Math.min(Math.abs(change), Math.abs(measuredChange));
+  const strength = computeStrength('cadence', magnitude);
   const isLower = change < 0;
   return strength < 1
     ? null
@@ -64,7 +64,7 @@ function findCadenceChange(comparison: Comparison): Finding | null {
         metric: 'cadence',
         tone: isLower ? 'caution' : 'positive',
         title: isLower ? 'Slower steps than usual' : 'Quicker steps than usual',
-        detail: `${formatNumber(size)} spm ${isLower ? 'below' : 'above'} your 30-day cadence, allowing for pace.`,
+        detail: `${formatNumber(magnitude)} spm ${isLower ? 'below' : 'above'} your 30-day cadence, allowing for pace.`,
         strength,
       };
 }
@@ -77,7 +77,7 @@ function findPronationChange(comparison: Comparison): Finding | null {
     return null;
   }
   const {subject, change} = feetChange;
-  const size = `${formatNumber(Math.abs(change), 1)}°`;
+  const magnitude = `${formatNumber(Math.abs(change), 1)}°`;
   const isImprovement = change < 0 && rateMetric('pronation', comparison.usual) !== 'good';
   const decreaseTone = isImprovement ? 'positive' : 'neutral';
   return {
@@ -87,8 +87,8 @@ function findPronationChange(comparison: Comparison): Finding | null {
     title: `${subject} rolled in ${change > 0 ? 'more' : 'less'} than usual`,
     detail:
       change > 0
-        ? `${size} above your 30-day average. Tired legs, other shoes or a sloping road can do this.`
-        : `${size} below your 30-day average.`,
+        ? `${magnitude} above your 30-day average. Tired legs, other shoes or a sloping road can do this.`
+        : `${magnitude} below your 30-day average.`,
     strength: computeStrength('pronation', change),
   };
 }

@@ -147,11 +147,11 @@ test('no history gives a non-finite number, a broken sentence or a promise to pr
     leftPronationDeg: fc.integer({min: -45, max: 45}),
     balanceLeftPct: fc.integer({min: 30, max: 70}),
   });
-  const showNumbers = (_: string, value: unknown) =>
+  const stringifyNumbers = (_: string, value: unknown) =>
     typeof value === 'number' ? String(value) : value;
   fc.assert(
     fc.property(fc.array(runArbitrary, {maxLength: 30}), runs => {
-      expect(JSON.stringify(computeInsights(buildHistory(runs)), showNumbers)).not.toMatch(
+      expect(JSON.stringify(computeInsights(buildHistory(runs)), stringifyNumbers)).not.toMatch(
         /NaN|Infinity|undefined|—|prevent/,
       );
     }),

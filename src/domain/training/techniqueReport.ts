@@ -27,26 +27,34 @@ interface TrendScale {
   field: 'cadenceSpm' | 'stepLengthCm' | 'heelStrikePct' | 'pronationDeg' | 'balanceLeftPct';
   /** A smaller change reads as steady. */
   minChange: number;
-  formatSize: (size: number) => string;
+  formatMagnitude: (magnitude: number) => string;
 }
 
 const TREND_SCALES: Record<TechniqueMetric, TrendScale> = {
-  cadence: {field: 'cadenceSpm', minChange: 2, formatSize: size => `${formatNumber(size)} spm`},
-  stepLength: {field: 'stepLengthCm', minChange: 3, formatSize: size => `${formatNumber(size)} cm`},
+  cadence: {
+    field: 'cadenceSpm',
+    minChange: 2,
+    formatMagnitude: magnitude => `${formatNumber(magnitude)} spm`,
+  },
+  stepLength: {
+    field: 'stepLengthCm',
+    minChange: 3,
+    formatMagnitude: magnitude => `${formatNumber(magnitude)} cm`,
+  },
   footStrike: {
     field: 'heelStrikePct',
     minChange: 5,
-    formatSize: size => `${formatNumber(size)} points`,
+    formatMagnitude: magnitude => `${formatNumber(magnitude)} points`,
   },
   pronation: {
     field: 'pronationDeg',
     minChange: 0.5,
-    formatSize: size => `${formatNumber(size, 1)}°`,
+    formatMagnitude: magnitude => `${formatNumber(magnitude, 1)}°`,
   },
   balance: {
     field: 'balanceLeftPct',
     minChange: 0.5,
-    formatSize: size => `${formatNumber(size, 1)} points`,
+    formatMagnitude: magnitude => `${formatNumber(magnitude, 1)} points`,
   },
 };
 
@@ -75,12 +83,12 @@ export interface TechniqueReport {
 }
 
 function summarizeChange(metric: TechniqueMetric, change: number): string {
-  const {minChange, formatSize} = TREND_SCALES[metric];
+  const {minChange, formatMagnitude} = TREND_SCALES[metric];
   if (Math.abs(change) < minChange) {
     return 'Steady';
   }
   const [increase, decrease] = metric === 'balance' ? ['Left up', 'Right up'] : ['Up', 'Down'];
-  return `${change > 0 ? increase : decrease} ${formatSize(Math.abs(change))}`;
+  return `${change > 0 ? increase : decrease} ${formatMagnitude(Math.abs(change))}`;
 }
 
 function computeTrend(

@@ -25,19 +25,19 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const finishing = useMutation({
-    mutationFn: () => recorder.finish(),
+    mutationFn: () => recorder.finishRun(),
     onSuccess: leaveRun,
     onError: () => setOpenSheet('saveFailed'),
   });
   const discarding = useMutation({
-    mutationFn: () => recorder.discard(),
+    mutationFn: () => recorder.discardRun(),
     onSuccess: () => leaveRun(null),
   });
   const mainSize = isCompact ? 64 : 80;
   const sideSize = isCompact ? 48 : 60;
 
   function requestFinish(): void {
-    recorder.pause();
+    recorder.pauseRun();
     if (isShortRun(store.getState().liveRun?.sample ?? null)) {
       discarding.reset();
       setOpenSheet('discard');
@@ -97,7 +97,7 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
           label={isPaused ? 'Resume' : 'Pause'}
           variant={isPaused ? 'accent' : 'primary'}
           size={mainSize}
-          onPress={() => (isPaused ? recorder.resume() : recorder.pause())}
+          onPress={() => (isPaused ? recorder.resumeRun() : recorder.pauseRun())}
         />
       </View>
       <View style={styles.control}>

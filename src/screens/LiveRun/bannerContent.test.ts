@@ -1,6 +1,6 @@
 import {CoachedRun} from '../../../dev/testing/coachedRun';
 import {createPaceGoal} from '../../domain/coaching/paceGoal';
-import {createInsoleLostCue} from '../../domain/coaching/warnings';
+import {createInsoleDisconnectedCue} from '../../domain/coaching/warnings';
 import {selectBannerContent} from './bannerContent';
 
 /** Selects the banner after 50 s at 4:10/km: 200 m. */
@@ -34,7 +34,7 @@ test('a lap is shown for 6 s', () => {
 });
 
 test('a warning cue replaces the pace status', () => {
-  expect(selectBanner({goal: GOAL, cue: createInsoleLostCue('left')}).title).toBe(
+  expect(selectBanner({goal: GOAL, cue: createInsoleDisconnectedCue('left')}).title).toBe(
     'Left insole disconnected',
   );
 });

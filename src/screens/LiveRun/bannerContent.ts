@@ -5,8 +5,8 @@ import type {LivePaceStatus, PaceFeedback} from '../../domain/coaching/paceCoach
 import {PACE_STATUS_TITLES} from '../../domain/coaching/paceCues';
 import {getSplitProgress, SPLIT_NAMES} from '../../domain/coaching/splitCues';
 import {
-  createBothInsolesLostCue,
-  createInsoleLostCue,
+  createBothInsolesDisconnectedCue,
+  createInsoleDisconnectedCue,
   createLocationRevokedCue,
   createStorageFailureCue,
 } from '../../domain/coaching/warnings';
@@ -126,7 +126,7 @@ function findSeriousFaultBanner({run, lostFeet}: BannerInputs): BannerContent | 
   if (run.hasStorageFault) {
     return createCueBanner(createStorageFailureCue());
   }
-  return lostFeet.length > 1 ? createCueBanner(createBothInsolesLostCue(run.type)) : null;
+  return lostFeet.length > 1 ? createCueBanner(createBothInsolesDisconnectedCue(run.type)) : null;
 }
 
 function findGoalBanner({run}: BannerInputs): BannerContent | null {
@@ -145,7 +145,7 @@ function findGoalBanner({run}: BannerInputs): BannerContent | null {
 /** These yield to Pace Coach, since the header and the dial show them too. */
 function findAccuracyBanner({run, lostFeet}: BannerInputs): BannerContent | null {
   if (lostFeet.length > 0) {
-    return createCueBanner(createInsoleLostCue(lostFeet[0]));
+    return createCueBanner(createInsoleDisconnectedCue(lostFeet[0]));
   }
   if (run.isLocationRevoked) {
     return createCueBanner(createLocationRevokedCue());

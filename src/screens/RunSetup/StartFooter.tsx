@@ -58,7 +58,7 @@ export function StartFooter({plan, choice, blocker, onStarted}: StartFooterProps
         return;
       }
       await permissions.request('notifications').catch(reportError);
-      await account.recorder.start(plan);
+      await account.recorder.startRun(plan);
       account.updateSettings({lastRunSetup: choice}).catch(reportError);
       onStarted();
     },

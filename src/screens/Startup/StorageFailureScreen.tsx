@@ -38,7 +38,7 @@ export function StorageFailureScreen({reason}: {reason: StorageFailure}): ReactE
         {...MESSAGES[reason]}
         actionLabel="Retry"
         actionIcon="rotate-right"
-        onAction={() => session.restore()}>
+        onAction={() => session.restoreSession()}>
         <Button label="Sign out" variant="link" onPress={() => session.signOut()} />
       </EmptyState>
     </Screen>

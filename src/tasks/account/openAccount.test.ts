@@ -11,7 +11,7 @@ beforeEach(async () => {
   await phone.account.updateSettings({isScreenKeptOn: true});
   await phone.startRun();
   await phone.advanceSeconds(3);
-  runId = await phone.account.recorder.finish();
+  runId = await phone.account.recorder.finishRun();
 });
 
 async function switchAccount(identity: typeof TEST_IDENTITY) {

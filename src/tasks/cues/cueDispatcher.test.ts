@@ -62,7 +62,7 @@ beforeEach(() => {
 });
 
 async function dispatchCues(cues, durationS = 10) {
-  fixture.dispatcher.dispatch(cues);
+  fixture.dispatcher.dispatchCues(cues);
   await fixture.advanceSeconds(durationS);
 }
 
@@ -109,7 +109,7 @@ test.each(['speech', 'vibration', 'watch'])(
 );
 
 test('a warning dispatched just after a split in the same tick is still first', async () => {
-  fixture.dispatcher.dispatch([createCue('split')]);
+  fixture.dispatcher.dispatchCues([createCue('split')]);
   await dispatchCues([createCue('warning')]);
   expect(fixture.log.listCodes('speech')).toEqual(['warning', 'split']);
 });

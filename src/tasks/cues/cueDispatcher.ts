@@ -48,7 +48,7 @@ export class CueDispatcher {
   }
 
   /** Never throws or blocks. Cues of a type that is switched off are dropped. */
-  dispatch(cues: readonly Cue[]): void {
+  dispatchCues(cues: readonly Cue[]): void {
     const {types} = this.options.getSettings();
     this.enqueueCues(cues.filter(cue => cue.type === 'warning' || types[cue.type]));
   }

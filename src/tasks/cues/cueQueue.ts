@@ -71,7 +71,7 @@ export class CueQueue {
       ({cue, timeMs}) => nowMs - timeMs <= MAX_QUEUED_MS[cue.type],
     );
     const [nextCue] = this.queuedCues;
-    if (nextCue !== undefined && this.activeCue === null && !this.isHeldBack(nextCue, nowMs)) {
+    if (nextCue !== undefined && this.activeCue === null && !this.isDeferred(nextCue, nowMs)) {
       this.queuedCues.shift();
       this.activeCue = {cue: nextCue.cue, timeMs: nowMs};
       this.deliverCue(this.activeCue).catch(this.options.onError);
@@ -89,7 +89,7 @@ export class CueQueue {
     return this.queuedCues.length === 0 && this.activeCue === null && this.deliveredCue === null;
   }
 
-  private isHeldBack(nextCue: TimedCue, nowMs: number): boolean {
+  private isDeferred(nextCue: TimedCue, nowMs: number): boolean {
     return (
       this.deliveredCue !== null &&
       nowMs - this.deliveredCue.timeMs < this.options.holdMs &&

@@ -31,7 +31,7 @@ describe('with no paired device', () => {
   });
 
   test('a paired device has its firmware and battery, and reconnects at the next launch', async () => {
-    await phone.account.devices.pair(SIMULATED_DEVICES.insoleLeft);
+    await phone.account.devices.pairDevice(SIMULATED_DEVICES.insoleLeft);
     await phone.relaunch();
     expect(getLeftInsole()).toMatchObject({
       link: 'connected',
@@ -41,7 +41,7 @@ describe('with no paired device', () => {
 
   test('a failed connection rejects and pairs nothing', async () => {
     phone.standIns.sensorSource.failingKinds.add('insoleLeft');
-    await expect(phone.account.devices.pair(SIMULATED_DEVICES.insoleLeft)).rejects.toThrow(
+    await expect(phone.account.devices.pairDevice(SIMULATED_DEVICES.insoleLeft)).rejects.toThrow(
       'failed',
     );
     expect(getLeftInsole().device).toBeNull();
@@ -50,8 +50,8 @@ describe('with no paired device', () => {
   test('a second tap replaces the pairing in progress', async () => {
     const {devices} = phone.account;
     const outcomes = await Promise.allSettled([
-      devices.pair(SIMULATED_DEVICES.insoleLeft),
-      devices.pair(SIMULATED_DEVICES.insoleLeft),
+      devices.pairDevice(SIMULATED_DEVICES.insoleLeft),
+      devices.pairDevice(SIMULATED_DEVICES.insoleLeft),
     ]);
     expect(outcomes.map(outcome => outcome.status)).toEqual(['rejected', 'fulfilled']);
     expect(phone.standIns.sensorSource.isConnected('insoleLeft')).toBe(true);
@@ -120,7 +120,7 @@ describe('with paired devices', () => {
 
   test('a failed replacement keeps the paired device, which reconnects', async () => {
     const otherInsole = {...SIMULATED_DEVICES.insoleLeft, bleId: 'unreachable'};
-    await expect(phone.account.devices.pair(otherInsole)).rejects.toThrow('failed');
+    await expect(phone.account.devices.pairDevice(otherInsole)).rejects.toThrow('failed');
     await phone.advanceSeconds(1);
     expect(getLeftInsole()).toMatchObject({
       link: 'connected',
@@ -129,7 +129,7 @@ describe('with paired devices', () => {
   });
 
   test('a forgotten device is disconnected, and stays forgotten', async () => {
-    await phone.account.devices.forget('insoleLeft');
+    await phone.account.devices.forgetDevice('insoleLeft');
     await phone.advanceSeconds(10);
     expect(phone.standIns.sensorSource.isConnected('insoleLeft')).toBe(false);
     await phone.relaunch();

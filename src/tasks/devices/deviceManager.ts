@@ -57,7 +57,7 @@ export class DeviceManager {
   }
 
   /** Replaces the paired device of the same kind. Rejects on a failed connection, and keeps that device. */
-  async pair({kind, bleId, name, batteryPct}: Advertisement): Promise<void> {
+  async pairDevice({kind, bleId, name, batteryPct}: Advertisement): Promise<void> {
     const {clock, library} = this.options;
     this.watchBluetooth();
     const lastSeen = readTimestamp(clock);
@@ -71,10 +71,12 @@ export class DeviceManager {
       lastSeen,
     };
     const device = this.createDevice(record);
-    const rivalDevices = [this.pairingDevices.get(kind), this.pairedDevices.get(kind)];
+    const replacedDevices = [this.pairingDevices.get(kind), this.pairedDevices.get(kind)];
     this.pairingDevices.set(kind, device);
     try {
-      await Promise.all(rivalDevices.map(rival => rival?.connection.disconnect()));
+      await Promise.all(
+        replacedDevices.map(replacedDevice => replacedDevice?.connection.disconnect()),
+      );
       this.assertIsPairing(device);
       await device.connection.connect({isReconnection: false});
       await library.saveDevice(device.getRecord());
@@ -91,7 +93,7 @@ export class DeviceManager {
     }
   }
 
-  async forget(kind: DeviceKind): Promise<void> {
+  async forgetDevice(kind: DeviceKind): Promise<void> {
     const device = this.pairedDevices.get(kind);
     // Removed first, so that no update of its record can be queued behind the deletion.
     this.pairedDevices.delete(kind);

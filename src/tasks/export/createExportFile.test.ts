@@ -41,7 +41,7 @@ function listTexts(node, tagName) {
   return Array.from(node.getElementsByTagName(tagName), element => element.textContent);
 }
 
-function getEnds(values) {
+function getFirstAndLast(values) {
   return [values[0], values[values.length - 1]];
 }
 
@@ -58,7 +58,9 @@ describe('TCX', () => {
 
   test('a pause separates two tracks with real times', async () => {
     const [{properties}] = readTcx((await exportRun('tcx', PAUSED_RUN)).content).features;
-    expect(properties.coordinateProperties.times.map(getEnds)).toEqual(PAUSED_RUN_SEGMENT_TIMES);
+    expect(properties.coordinateProperties.times.map(getFirstAndLast)).toEqual(
+      PAUSED_RUN_SEGMENT_TIMES,
+    );
   });
 
   test('each lap has its own totals and real start time', async () => {
@@ -79,7 +81,7 @@ describe('TCX', () => {
     const {content} = await exportRun('tcx', {}, (library, runId) =>
       library.correctTreadmillDistance(runId, 500),
     );
-    expect(getEnds(listTexts(content, 'DistanceMeters'))).toEqual(['500.00', '500.00']);
+    expect(getFirstAndLast(listTexts(content, 'DistanceMeters'))).toEqual(['500.00', '500.00']);
     expect(listTexts(content, 'Position')).toEqual([]);
   });
 
@@ -107,14 +109,14 @@ describe('GPX', () => {
   test('togeojson reads the same times, heart rate and one-foot cadence', async () => {
     const [{properties}] = readGpx((await exportRun('gpx', PAUSED_RUN)).content).features;
     const {times, heart, cads} = properties.coordinateProperties;
-    expect(times.map(getEnds)).toEqual(PAUSED_RUN_SEGMENT_TIMES);
+    expect(times.map(getFirstAndLast)).toEqual(PAUSED_RUN_SEGMENT_TIMES);
     expect(new Set(heart.flat())).toEqual(new Set([150]));
     expect(new Set(cads.flat())).toEqual(new Set([85]));
   });
 
   test('the positions and the distance extension both give the distance', async () => {
     const {content} = await exportRun('gpx', PAUSED_RUN);
-    const [start, end] = getEnds(readGpx(content).features[0].geometry.coordinates.flat());
+    const [start, end] = getFirstAndLast(readGpx(content).features[0].geometry.coordinates.flat());
     expect((end[1] - start[1]) * METRES_PER_DEGREE).toBeCloseTo(2000, -1);
     expect(listTexts(content, 'gpxdata:distance').pop()).toBe('2000.00');
   });

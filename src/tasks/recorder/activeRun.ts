@@ -160,7 +160,7 @@ export class ActiveRun {
 
   /** Rejects when a write fails. The samples are then still in memory. */
   flushSamples(): Promise<void> {
-    return this.writer.flush();
+    return this.writer.flushSamples();
   }
 
   /** The end of the last recorded second, so a long final pause or a clock change cannot move it. */

@@ -64,21 +64,21 @@ describe('insoles', () => {
 
   test('a drop-out that begins and ends within a pause is not announced', async () => {
     await phone.startRun();
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     phone.standIns.sensorSource.setInRange('insoleLeft', false);
     await phone.advanceSeconds(10);
     phone.standIns.sensorSource.setInRange('insoleLeft', true);
     await phone.advanceSeconds(10);
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     await phone.advanceSeconds(10);
     expect(phone.listSpokenCodes()).toEqual([]);
   });
 
   test('a drop-out that outlasts a pause is announced on resume', async () => {
     await phone.startRun();
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     phone.standIns.sensorSource.setInRange('insoleLeft', false);
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     await phone.advanceSeconds(1);
     expect(phone.listSpokenCodes()).toEqual(['insoleDisconnected']);
   });
@@ -104,7 +104,7 @@ describe('insoles', () => {
   });
 
   test('Bluetooth off and on gives one warning for both insoles, then names each return', async () => {
-    await phone.account.devices.forget('hrStrap');
+    await phone.account.devices.forgetDevice('hrStrap');
     await phone.startRun();
     phone.standIns.sensorSource.setBluetoothState('off');
     await phone.advanceSeconds(20);

@@ -61,7 +61,7 @@ const actions = fc.oneof(
       phone =>
         phone.standIns.locationSource.setFailure(failure),
   ),
-  fc.constantFrom('pause', 'resume', 'resume', 'markLap').map(
+  fc.constantFrom('pauseRun', 'resumeRun', 'resumeRun', 'markLap').map(
     (command): Action =>
       phone =>
         phone.account.recorder[command](),

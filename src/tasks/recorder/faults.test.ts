@@ -45,7 +45,7 @@ describe('a full disk', () => {
   test('clears its notice during a pause', async () => {
     await phone.startRun();
     fillDisk();
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     await phone.advanceSeconds(1);
     freeDisk();
     await phone.advanceSeconds(6);
@@ -56,7 +56,7 @@ describe('a full disk', () => {
     await phone.startRun();
     fillDisk();
     await phone.advanceSeconds(30);
-    await expect(phone.account.recorder.finish()).rejects.toThrow('disk is full');
+    await expect(phone.account.recorder.finishRun()).rejects.toThrow('disk is full');
     expect(phone.getLiveRun()).toMatchObject({state: 'paused', hasStorageFault: true});
     freeDisk();
     expect((await phone.finishRun()).samples).toHaveLength(30);
@@ -66,9 +66,9 @@ describe('a full disk', () => {
     await phone.startRun();
     await phone.advanceSeconds(10);
     failStatements(/splits/);
-    await expect(phone.account.recorder.finish()).rejects.toThrow('disk is full');
+    await expect(phone.account.recorder.finishRun()).rejects.toThrow('disk is full');
     freeDisk();
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     await phone.advanceSeconds(10);
     expect((await phone.finishRun()).run.durationS).toBe(20);
   });

@@ -46,7 +46,7 @@ test('a recovered run uses neither GPS nor the background session until it is re
   await phone.relaunch();
   const {backgroundSession, locationSource} = phone.standIns;
   expect([locationSource.isWatched(), backgroundSession.status]).toEqual([false, null]);
-  phone.account.recorder.resume();
+  phone.account.recorder.resumeRun();
   expect([locationSource.isWatched(), backgroundSession.status?.isPaused]).toEqual([true, false]);
 });
 
@@ -55,7 +55,7 @@ test('a resumed run continues its time and distance, and counts the downtime as 
   await phone.advanceSeconds(60.5);
   await phone.relaunch(119.5);
   phone.startRunner();
-  phone.account.recorder.resume();
+  phone.account.recorder.resumeRun();
   await phone.advanceSeconds(60);
   const {run} = await phone.finishRun();
   expect(run).toMatchObject({durationS: 120, endedAt: '2027-01-24T07:04:00.000Z'});
@@ -68,7 +68,7 @@ test('a split from before the process died is not announced again', async () => 
   expect(phone.listSpokenCodes()).toContain('split');
   await phone.relaunch();
   phone.startRunner();
-  phone.account.recorder.resume();
+  phone.account.recorder.resumeRun();
   await phone.advanceSeconds(20);
   expect(phone.listSpokenCodes()).toEqual([]);
 });
@@ -117,7 +117,7 @@ async function recordUntilKilled(random: Random) {
   if (!isKilledEarly) {
     scheduleKill(Math.ceil(random.drawBetween(0, 40)), onKill);
   }
-  await phone.account.recorder.finish().catch(() => {});
+  await phone.account.recorder.finishRun().catch(() => {});
   return kill;
 }
 
@@ -134,7 +134,7 @@ test('killed at 200 random points, every relaunch holds the run once and loses a
     const liveRunIds = phone.getLiveRun() ? [phone.getLiveRun()!.id] : [];
     expect([...liveRunIds, ...(await phone.listFinishedRunIds())]).toEqual([runId]);
     if (liveRunIds.length > 0) {
-      await phone.account.recorder.finish();
+      await phone.account.recorder.finishRun();
     }
     const samples = await phone.account.library.listSamples(runId);
     expect(await phone.listFinishedRunIds()).toEqual([runId]);

@@ -71,12 +71,12 @@ describe('pause', () => {
     const runner = phone.startRunner({paceSPerKm: 300});
     await phone.startRun({type: 'outdoor'});
     await phone.advanceSeconds(300);
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     runner.updateControls({paceSPerKm: 600});
     await phone.advanceSeconds(120);
     runner.updateControls({paceSPerKm: 300});
     await phone.advanceSeconds(1);
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     await phone.advanceSeconds(300);
     const {run, samples} = await phone.finishRun();
     expect(run.durationS).toBe(600);
@@ -88,11 +88,11 @@ describe('pause', () => {
   test('the end time includes the pauses inside the run, and not a final one', async () => {
     await phone.startRun();
     await phone.advanceSeconds(10);
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     await phone.advanceSeconds(20);
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     await phone.advanceSeconds(10);
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     await phone.advanceSeconds(100);
     expect((await phone.finishRun()).run.endedAt).toBe('2027-01-24T07:00:40.000Z');
   });
@@ -101,9 +101,9 @@ describe('pause', () => {
     await phone.startRun();
     await phone.advanceSeconds(10);
     emitLeftStep(10_000);
-    phone.account.recorder.pause();
+    phone.account.recorder.pauseRun();
     phone.standIns.clock.sleepDevice(600_000);
-    phone.account.recorder.resume();
+    phone.account.recorder.resumeRun();
     emitLeftStep(610_000);
     await phone.advanceSeconds(10);
     expect((await phone.finishRun()).run.durationS).toBe(20);
@@ -150,15 +150,15 @@ describe('start, finish and discard', () => {
     const {recorder} = phone.account;
     await phone.startRun();
     await phone.advanceSeconds(5);
-    const [firstId, secondId] = await Promise.all([recorder.finish(), recorder.finish()]);
-    expect([secondId, await recorder.finish()]).toEqual([firstId, firstId]);
+    const [firstId, secondId] = await Promise.all([recorder.finishRun(), recorder.finishRun()]);
+    expect([secondId, await recorder.finishRun()]).toEqual([firstId, firstId]);
     expect(await phone.listFinishedRunIds()).toEqual([firstId]);
   });
 
   test('a run is in history once after the app is killed on its summary', async () => {
     await phone.startRun();
     await phone.advanceSeconds(5);
-    const runId = await phone.account.recorder.finish();
+    const runId = await phone.account.recorder.finishRun();
     await phone.relaunch();
     expect(await phone.listFinishedRunIds()).toEqual([runId]);
     expect(phone.getLiveRun()).toBeNull();
@@ -166,8 +166,8 @@ describe('start, finish and discard', () => {
 
   test('discard cannot delete a run that is being finished', async () => {
     await phone.startRun();
-    const finishing = phone.account.recorder.finish();
-    await expect(phone.account.recorder.discard()).rejects.toThrow('requires an unfinished run');
+    const finishing = phone.account.recorder.finishRun();
+    await expect(phone.account.recorder.discardRun()).rejects.toThrow('requires an unfinished run');
     const runId = await finishing;
     expect(await phone.listFinishedRunIds()).toEqual([runId]);
   });
@@ -176,7 +176,7 @@ describe('start, finish and discard', () => {
     await phone.startRun();
     await phone.advanceSeconds(5);
     const runId = phone.getLiveRun()!.id;
-    await phone.account.recorder.discard();
+    await phone.account.recorder.discardRun();
     await phone.relaunch();
     expect(phone.getLiveRun()).toBeNull();
     expect(await phone.account.library.listSamples(runId)).toEqual([]);

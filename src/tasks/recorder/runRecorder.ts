@@ -33,7 +33,7 @@ interface RunRecorderOptions {
   store: AccountStore;
 }
 
-/** Starts, controls and ends runs. A command that does not apply, such as a second `pause`, does nothing. */
+/** Starts, controls and ends runs. A command that does not apply, such as a second `pauseRun`, does nothing. */
 export class RunRecorder {
   private run: ActiveRun | null = null;
   private runSubscriptions: Unsubscribe[] = [];
@@ -70,16 +70,16 @@ export class RunRecorder {
   }
 
   /** Rejects when a run is unfinished, or when the new run cannot be stored. */
-  start(plan: RunPlan): Promise<void> {
-    this.pendingStart ??= this.startRun(plan).finally(() => (this.pendingStart = null));
+  startRun(plan: RunPlan): Promise<void> {
+    this.pendingStart ??= this.createAndOpenRun(plan).finally(() => (this.pendingStart = null));
     return this.pendingStart;
   }
 
-  pause(): void {
+  pauseRun(): void {
     this.applyCommand(run => run.pause());
   }
 
-  resume(): void {
+  resumeRun(): void {
     this.applyCommand(run => {
       run.resume(this.options.devices.getConnections());
       this.subscribeRun(run);
@@ -97,15 +97,15 @@ export class RunRecorder {
     return isMatched;
   }
 
-  /** Resolves the run's id once it is stored. After a rejection the run is paused and whole, and the call can be repeated. */
-  finish(): Promise<string> {
+  /** Resolves the run's id once it is stored. After a rejection the run is paused with all its samples, and the call can be repeated. */
+  finishRun(): Promise<string> {
     return this.endRun('finished', async run => {
       await run.flushSamples();
       await this.options.library.finishRun(run.id, run.getEndedAt());
     });
   }
 
-  async discard(): Promise<void> {
+  async discardRun(): Promise<void> {
     await this.endRun('discarded', async run => {
       // No write may follow the deletion, and a failed one no longer matters.
       await run.flushSamples().catch(() => {});
@@ -122,13 +122,13 @@ export class RunRecorder {
   /** Leaves an unfinished run in storage, for `recoverRun`. */
   async close(): Promise<void> {
     await Promise.allSettled([this.pendingStart, this.ending?.promise]);
-    this.pause();
+    this.pauseRun();
     await this.run?.flushSamples().catch(() => {});
     this.releaseRun();
     this.stopPublishing();
   }
 
-  private async startRun({type, goal, formTargets}: RunPlan): Promise<void> {
+  private async createAndOpenRun({type, goal, formTargets}: RunPlan): Promise<void> {
     const {clock, library} = this.options;
     if (this.run !== null) {
       throw new Error(`start requires no unfinished run, found run ${this.run.id}`);
@@ -140,7 +140,7 @@ export class RunRecorder {
     const utcOffsetMinutes = clock.getUtcOffsetMinutes();
     await library.createRun({id, userId: this.getUser().id, startedAt, utcOffsetMinutes, ...plan});
     this.openRun({id, startedAt, plan, sampler, recoveredPauses: null});
-    this.resume();
+    this.resumeRun();
   }
 
   private getUser(): User {
@@ -178,15 +178,21 @@ export class RunRecorder {
     if (this.runSubscriptions.length > 0) {
       return;
     }
-    const subscribe = (source: string, createSubscription: () => Unsubscribe): void =>
+    const addSubscription = (source: string, createSubscription: () => Unsubscribe): void =>
       errorGuard.runAction(source, () => this.runSubscriptions.push(createSubscription()));
-    subscribe('devices', () =>
+    addSubscription('devices', () =>
       devices.onSensorEvent(event => run.handleEvent(() => run.applySensorEvent(event))),
     );
-    subscribe('clock', () => clock.startInterval(() => run.handleEvent(), FALLBACK_INTERVAL_MS));
-    subscribe('backgroundSession', () => backgroundSession.onAction(action => this[action]()));
+    addSubscription('clock', () =>
+      clock.startInterval(() => run.handleEvent(), FALLBACK_INTERVAL_MS),
+    );
+    addSubscription('backgroundSession', () =>
+      backgroundSession.onAction(action =>
+        action === 'pause' ? this.pauseRun() : this.resumeRun(),
+      ),
+    );
     if (run.plan.type === 'outdoor') {
-      subscribe('locationSource', () =>
+      addSubscription('locationSource', () =>
         locationSource.watchPosition({
           onFix: fix => {
             run.handleEvent(() => run.applyFix(fix));
@@ -209,7 +215,7 @@ export class RunRecorder {
     const {cues} = this.options;
     cues.advanceClock();
     if (raisedCues.length > 0) {
-      cues.dispatch(raisedCues.map(({cue}) => cue));
+      cues.dispatchCues(raisedCues.map(({cue}) => cue));
       raisedCues.forEach(raisedCue => this.cueListeners.emit(raisedCue));
     }
   }
@@ -226,7 +232,7 @@ export class RunRecorder {
     if (run === null || ending !== null) {
       return Promise.reject(new Error(`outcome ${outcome} requires an unfinished run, found none`));
     }
-    this.pause();
+    this.pauseRun();
     const promise = storeOutcome(run).then(
       () => {
         this.releaseRun();

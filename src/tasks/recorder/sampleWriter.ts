@@ -52,12 +52,12 @@ export class SampleWriter {
       this.options.clock.getMonotonicTimeMs() - this.failedAtMs >= RETRY_INTERVAL_MS
     ) {
       // `onFailure` receives the error.
-      this.flush().catch(() => {});
+      this.flushSamples().catch(() => {});
     }
   }
 
   /** Resolves once everything is stored. Rejects when a write fails. */
-  async flush(): Promise<void> {
+  async flushSamples(): Promise<void> {
     while (this.activeWrite !== null || this.isDirty()) {
       this.activeWrite ??= this.writeBatch().finally(() => (this.activeWrite = null));
       await this.activeWrite;
@@ -71,11 +71,11 @@ export class SampleWriter {
   private async writeBatch(): Promise<void> {
     const {runId, clock, library, getCheckpoint, onFailure, onRecovery} = this.options;
     const samples = this.unwrittenSamples;
-    const isLoneSample = samples.length === 1 && !this.isCheckpointDue;
+    const isSingleSample = samples.length === 1 && !this.isCheckpointDue;
     this.unwrittenSamples = [];
     this.isCheckpointDue = false;
     try {
-      await (isLoneSample
+      await (isSingleSample
         ? library.appendSample(runId, samples[0])
         : library.appendSamples(runId, samples, getCheckpoint()));
     } catch (error) {

@@ -26,7 +26,7 @@ export class CredentialStore {
     return this.token;
   }
 
-  async save({email, authSubject}: AccountIdentity, token: string): Promise<void> {
+  async saveCredentials({email, authSubject}: AccountIdentity, token: string): Promise<void> {
     // The previous token goes first, so that a failed write cannot pair it with this identity.
     await this.clearToken();
     await this.services.keyValueStore.setItem(IDENTITY_KEY, JSON.stringify({email, authSubject}));
@@ -44,7 +44,7 @@ export class CredentialStore {
     this.token = null;
   }
 
-  async clear(): Promise<void> {
+  async clearCredentials(): Promise<void> {
     await this.services.keyValueStore.removeMany([IDENTITY_KEY]);
     await this.clearToken();
   }

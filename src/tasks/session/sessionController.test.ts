@@ -29,7 +29,7 @@ function createSession() {
 async function relaunchApp() {
   await session.getState().account?.close();
   createSession();
-  await session.restore();
+  await session.restoreSession();
 }
 
 beforeEach(async () => {

@@ -52,7 +52,7 @@ export class SessionController {
   readonly subscribe = (listener: () => void): Unsubscribe => this.listeners.add(listener);
 
   /** Opens the account that was signed in last. Needs no network, and never rejects. */
-  async restore(): Promise<void> {
+  async restoreSession(): Promise<void> {
     this.setState({status: 'loading'});
     try {
       const identity = await this.credentials.readIdentity();
@@ -69,7 +69,7 @@ export class SessionController {
   /** Signing in again to the open account replaces only its token. */
   async signIn({token, email, authSubject}: TokenResponse): Promise<void> {
     const identity = {email, authSubject};
-    await this.credentials.save(identity, token);
+    await this.credentials.saveCredentials(identity, token);
     if (this.getAccount()?.email === email) {
       await this.registerPush();
       return;
@@ -114,7 +114,7 @@ export class SessionController {
       this.showStorageFailure(error, 'deletionFailed');
       return;
     }
-    await this.restore();
+    await this.restoreSession();
   }
 
   /** Rejects, with nothing deleted on the phone, when the server does not confirm. */
@@ -158,7 +158,7 @@ export class SessionController {
       if (account) {
         await releaseAccount(account);
       }
-      await this.credentials.clear();
+      await this.credentials.clearCredentials();
       this.setState({status: 'signedOut'});
     } catch (error) {
       this.showStorageFailure(error, 'deletionFailed');
