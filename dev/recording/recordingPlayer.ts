@@ -1,12 +1,12 @@
 import {createDistanceGoal, createPaceGoal} from '../../src/domain/coaching/paceGoal';
-import {filterLastDays, getLocalDate} from '../../src/domain/calendar/localDate';
 import {DEVICE_KINDS} from '../../src/domain/model/device';
 import type {PaceGoal} from '../../src/domain/model/run';
 import type {RunPlan} from '../../src/domain/recording/runSampler';
 import {isInRange} from '../../src/domain/input/numbers';
 import {DISTANCE_RANGE_M} from '../../src/domain/input/runInput';
-import {TECHNIQUE_WINDOW_DAYS} from '../../src/domain/technique/averages';
 import {computeFormTargets} from '../../src/domain/training/paceSuggestion';
+import {selectRecentHistory} from '../../src/domain/training/trainingHistory';
+import {readLocalDate} from '../../src/services/clock';
 import type {Account} from '../../src/tasks/account/openAccount';
 import type {StandIns} from '../standIns/createStandIns';
 import {SIMULATED_DEVICES} from '../standIns/fakeSensorSource';
@@ -87,16 +87,12 @@ export class RecordingPlayer {
     if (goal === null) {
       return {type: header.runType, goal, formTargets: null};
     }
-    const today = getLocalDate(
-      standIns.clock.getWallTimeMs(),
-      standIns.clock.getUtcOffsetMinutes(),
-    );
-    const {runs, heightCm} = await account.library.getTrainingHistory(today);
-    const recentRuns = filterLastDays(runs, today, TECHNIQUE_WINDOW_DAYS);
+    const history = await account.library.getTrainingHistory(readLocalDate(standIns.clock));
+    const {runs, heightCm} = selectRecentHistory(history);
     return {
       type: header.runType,
       goal,
-      formTargets: computeFormTargets(goal.targetPaceS, recentRuns, heightCm),
+      formTargets: computeFormTargets(goal.targetPaceS, runs, heightCm),
     };
   }
 
@@ -130,7 +126,7 @@ export class RecordingPlayer {
         return recorder.markLap();
       case 'finish':
         return recorder.finishRun();
-      // A repeated `finish` resolves the same id.
+      // A repeated `finishRun` resolves the same id.
       case 'treadmillDistance':
         // The summary refuses a distance outside this range, and the run stays as it is.
         return (

@@ -1,4 +1,3 @@
-import {getLocalDate} from '../../src/domain/calendar/localDate';
 import {
   CUE_CHANNEL_NAMES,
   type Cue,
@@ -9,6 +8,7 @@ import type {Units} from '../../src/domain/model/profile';
 import type {Sample} from '../../src/domain/model/sample';
 import type {TechniqueAverages} from '../../src/domain/technique/averages';
 import {computeInsights, type Insights} from '../../src/domain/training/insights';
+import {readLocalDate} from '../../src/services/clock';
 import {DEFAULT_SETTINGS} from '../../src/store/settingsSlice';
 import {openAccount, type Account, type AccountServices} from '../../src/tasks/account/openAccount';
 import type {RunSummary} from '../../src/tasks/library/runSummary';
@@ -65,7 +65,7 @@ const ALL_CUES_ON: CueSettings = {
 /** Long enough for the cues that are queued at the finish to play. */
 const CUE_DRAIN_MS = 60_000;
 
-/** Plays recordings as one runner, and collects what the app made of them. */
+/** Plays recordings as one runner, and collects the app's output. */
 export class Replay {
   private readonly player: RecordingPlayer;
   private readonly cuesByRunId = new Map<string, ReplayCue[]>();
@@ -107,12 +107,12 @@ export class Replay {
     ];
     const runId = await this.player.playRecording(recording);
     this.units = recording.header.profile.units;
-    this.lastEndDate = getLocalDate(clock.getWallTimeMs(), clock.getUtcOffsetMinutes());
+    this.lastEndDate = readLocalDate(clock);
     await flushPromises();
     await clock.advanceAsync(CUE_DRAIN_MS, flushPromises);
     subscriptions.forEach(unsubscribe => unsubscribe());
     this.cuesByRunId.set(runId, [...cues.values()]);
-    // The recorder contains errors to save the run. Here they must not pass for a result.
+    // The recorder catches errors to keep the run. A replay must fail on them.
     if (crashReporter.reports.length > 0) {
       throw crashReporter.reports[0].error;
     }

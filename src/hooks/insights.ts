@@ -1,9 +1,7 @@
 import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useAccount} from '../contexts/account';
-import {filterLastDays} from '../domain/calendar/localDate';
-import {TECHNIQUE_WINDOW_DAYS} from '../domain/technique/averages';
 import {computeInsights, type Insights} from '../domain/training/insights';
-import {clampRunDatesToToday, type TrainingHistory} from '../domain/training/trainingHistory';
+import {selectRecentHistory, type TrainingHistory} from '../domain/training/trainingHistory';
 import {useToday} from './useToday';
 
 /** The date is part of the key, so every figure rolls over at midnight. */
@@ -20,16 +18,11 @@ function useTrainingHistory<Result>(
   });
 }
 
-function selectRecentRuns(history: TrainingHistory): TrainingHistory {
-  const {runs} = clampRunDatesToToday(history);
-  return {...history, runs: filterLastDays(runs, history.today, TECHNIQUE_WINDOW_DAYS)};
-}
-
 export function useInsights(): UseQueryResult<Insights> {
   return useTrainingHistory(computeInsights);
 }
 
 /** Returns the history with only the runs of the last 30 days. */
 export function useRecentRuns(): UseQueryResult<TrainingHistory> {
-  return useTrainingHistory(selectRecentRuns);
+  return useTrainingHistory(selectRecentHistory);
 }

@@ -1,8 +1,8 @@
 import {computeSum} from '../arithmetic';
-import {addDays, DAYS_PER_WEEK, filterLastDays} from '../calendar/localDate';
-import {computeTechniqueAverages, TECHNIQUE_WINDOW_DAYS} from '../technique/averages';
+import {addDays, DAYS_PER_WEEK} from '../calendar/localDate';
+import {computeTechniqueAverages} from '../technique/averages';
 import {listRiskFactors, type RiskFactor} from './riskFactors';
-import type {TrainingHistory} from './trainingHistory';
+import {filterRecentRuns, type TrainingHistory} from './trainingHistory';
 import {computeTrainingLoad} from './trainingLoad';
 
 export const MAX_HEALTH_SCORE = 100;
@@ -44,7 +44,7 @@ export function computeHealthScore(history: TrainingHistory): HealthScore | null
   if (load.runCount === 0) {
     return null;
   }
-  const recentRuns = filterLastDays(runs, today, TECHNIQUE_WINDOW_DAYS);
+  const recentRuns = filterRecentRuns(runs, today);
   const factors = listRiskFactors(load, computeTechniqueAverages(recentRuns, heightCm));
   const score = MAX_HEALTH_SCORE - computeSum(factors.map(factor => factor.severity));
   return {date: today, score, risk: getRiskLevel(score), factors};

@@ -4,7 +4,6 @@ import type {FormTargets} from '../model/run';
 import {
   computeRunningStride,
   computeTechniqueAverages,
-  TECHNIQUE_WINDOW_DAYS,
   type TechniqueRun,
 } from '../technique/averages';
 import {
@@ -15,7 +14,7 @@ import {
 import {rateMetric} from '../technique/ratings';
 import {addWeightedValue, createWeightedSum, getWeightedMean} from '../technique/totals';
 import {computePaceSPerKm, isRunningPace, RUNNING_PACE_RANGE_S_PER_KM} from '../units/pace';
-import type {TrainingHistory, TrainingRun} from './trainingHistory';
+import {filterRecentRuns, type TrainingHistory, type TrainingRun} from './trainingHistory';
 import {CHRONIC_WINDOW_DAYS} from './trainingLoad';
 
 const RIEGEL_PACE_EXPONENT = 0.06;
@@ -54,7 +53,7 @@ export function computePaceSuggestion(
   if (best === undefined) {
     return null;
   }
-  const recentRuns = filterLastDays(runs, today, TECHNIQUE_WINDOW_DAYS);
+  const recentRuns = filterRecentRuns(runs, today);
   const cadenceRating = rateMetric('cadence', computeTechniqueAverages(recentRuns, heightCm));
   const isEasedForCadence = cadenceRating !== null && cadenceRating !== 'good';
   const paceSPerKm = best.paceSPerKm * (isEasedForCadence ? LOW_CADENCE_PACE_FACTOR : 1);

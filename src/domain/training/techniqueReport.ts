@@ -15,7 +15,7 @@ import {
 } from '../technique/ratings';
 import {formatNumber} from '../units/format';
 import {METRIC_BY_PENALTY} from './riskFactors';
-import type {TrainingHistory} from './trainingHistory';
+import {filterRecentRuns, type TrainingHistory} from './trainingHistory';
 
 const TREND_INTERVAL_DAYS = 3;
 const TREND_INTERVAL_COUNT = TECHNIQUE_WINDOW_DAYS / TREND_INTERVAL_DAYS;
@@ -112,7 +112,7 @@ function computeMetricPenalty(metric: TechniqueMetric, averages: TechniqueAverag
 }
 
 export function computeTechniqueReport({runs, today, heightCm}: TrainingHistory): TechniqueReport {
-  const recentRuns = filterLastDays(runs, today, TECHNIQUE_WINDOW_DAYS);
+  const recentRuns = filterRecentRuns(runs, today);
   const averages = computeTechniqueAverages(recentRuns, heightCm);
   const intervals = Array.from({length: TREND_INTERVAL_COUNT}, (_, index) => {
     const lastDate = addDays(today, TREND_INTERVAL_DAYS * (index + 1 - TREND_INTERVAL_COUNT));

@@ -1,5 +1,6 @@
-import {addDays} from '../calendar/localDate';
+import {addDays, filterLastDays} from '../calendar/localDate';
 import type {Run} from '../model/run';
+import {TECHNIQUE_WINDOW_DAYS} from '../technique/averages';
 import type {TechniqueTotals} from '../technique/totals';
 
 /** The oldest of the 8 load weeks starts up to 56 days back, and its range needs 28 more. */
@@ -30,4 +31,14 @@ export function clampRunDatesToToday(history: TrainingHistory): TrainingHistory 
     run.localDate > today && run.localDate <= latestDate ? {...run, localDate: today} : run,
   );
   return {...history, runs};
+}
+
+/** Keeps the runs of the last `TECHNIQUE_WINDOW_DAYS`. */
+export function filterRecentRuns(runs: readonly TrainingRun[], today: string): TrainingRun[] {
+  return filterLastDays(runs, today, TECHNIQUE_WINDOW_DAYS);
+}
+
+/** Returns `history` with only the runs that Pace Coach's suggestion and form targets read. */
+export function selectRecentHistory(history: TrainingHistory): TrainingHistory {
+  return {...history, runs: filterRecentRuns(clampRunDatesToToday(history).runs, history.today)};
 }
