@@ -1,6 +1,4 @@
-import {loadConfig, mergeConfig} from 'metro';
-import type {ConfigT} from 'metro-config';
-import type {CustomResolver} from 'metro-resolver';
+import {loadConfig, mergeConfig, type CustomResolver} from 'metro';
 import {PREVIEW_PORT} from './ports';
 
 /** React Native's entry points and their counterparts in react-native-web. */
@@ -23,7 +21,7 @@ const resolveRequest: CustomResolver = (context, moduleName, platform) => {
 };
 
 /** The project's Metro config, extended with the platform `web`. */
-export async function loadPreviewConfig(): Promise<ConfigT> {
+export async function loadPreviewConfig(): ReturnType<typeof loadConfig> {
   return mergeConfig(await loadConfig(), {
     resolver: {platforms: ['android', 'ios', 'native', 'web'], resolveRequest},
     server: {port: PREVIEW_PORT},
