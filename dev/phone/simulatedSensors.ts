@@ -15,7 +15,7 @@ export function createSimulatedSensors(realClock: Clock): SensorSource {
   let lastTickMs = realClock.getMonotonicTimeMs();
   realClock.startInterval(() => {
     const nowMs = realClock.getMonotonicTimeMs();
-    // Steps that were missed while timers stood still are not made up in a burst.
+    // The cap prevents a burst of steps after the timers were suspended.
     clock.advance(Math.min(nowMs - lastTickMs, 1000));
     lastTickMs = nowMs;
   }, TICK_INTERVAL_MS);

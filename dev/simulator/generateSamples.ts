@@ -6,7 +6,7 @@ import {parseHeartRateBpm} from '../../src/domain/sensors/heartRate';
 import {parseStepFrame} from '../../src/domain/sensors/insoleProtocol';
 import {generateSeconds, type SimulationPlan} from './runPlan';
 
-/** Returns what the app's parsers and motion tracker make of `plan`, without a recorder's I/O. */
+/** Returns the output of the app's parsers and motion tracker for `plan`, without a recorder's I/O. */
 export function generateSamples(
   plan: SimulationPlan,
   calibration: Calibration = computeCalibration([]),

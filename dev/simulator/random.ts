@@ -21,7 +21,7 @@ export class Random {
   }
 }
 
-/** Noise that wanders around 0 (an Ornstein-Uhlenbeck process), in steps of one second. */
+/** Mean-reverting noise (an Ornstein-Uhlenbeck process), in steps of one second. */
 export class Drift {
   private value = 0;
 

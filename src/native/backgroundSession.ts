@@ -127,7 +127,7 @@ export function createBackgroundSession(permissions: Permissions): BackgroundSes
     } else {
       await notifee.displayNotification(createNotification(status, service));
     }
-    // With every sensor silent, only the wake lock keeps reconnection going. A pause can last
+    // With every sensor silent, only the wake lock lets reconnection continue. A pause can last
     // for hours, so it lets the CPU sleep.
     if (service !== null && !status.isPaused) {
       WakeLock?.acquire();

@@ -4,7 +4,7 @@ import {App} from '../App';
 import type {Services} from '../services';
 import {SessionController} from '../tasks/session/sessionController';
 
-/** The session lives outside React, so a run goes on when Android destroys the activity. */
+/** The session lives outside React, so a run continues when Android destroys the activity. */
 export function registerApp(services: Services): void {
   const session = new SessionController(services);
   session.restoreSession();

@@ -33,7 +33,7 @@ function connectToEvents(
 
   function openSocket(): void {
     socket = new WebSocket(url);
-    // The token travels in a message because proxies log URLs.
+    // The token is sent in a message because proxies log URLs.
     socket.onopen = () => socket.send(JSON.stringify({token}));
     socket.onmessage = ({data}) => {
       const type = parseEventType(data);

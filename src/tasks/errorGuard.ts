@@ -1,6 +1,6 @@
 import type {CrashReporter} from '../services/platform';
 
-/** Contains errors, so that a failing listener or service cannot end a run. */
+/** Catches errors, so that a failing listener or service cannot end a run. */
 export class ErrorGuard {
   private readonly reportedSources = new Set<string>();
 

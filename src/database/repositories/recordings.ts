@@ -4,7 +4,7 @@ import type {FormTargets, RunPause} from '../../domain/model/run';
 import type {Database} from '../schema';
 import {selectNewestRuns} from './finishedRuns';
 
-/** What the recorder knows beyond the samples. */
+/** The recorder's state apart from the samples. */
 export interface Recording {
   formTargets: FormTargets | null;
   /** The recording time of each press of Lap, ascending. */
@@ -79,7 +79,7 @@ export async function saveCheckpoint(
 
 /**
  * Returns the newest `limit` finished runs with a corrected or measured distance, newest first.
- * Other runs are left out, so that a winter on the treadmill does not displace the calibration.
+ * Other runs are left out, so that uncorrected indoor runs cannot use up `limit`.
  */
 export async function listCalibrationEvidence(
   database: Database,

@@ -14,7 +14,7 @@ const INSERT_INTO_UNFINISHED_RUN = `${INSERT_PREFIX}
   SELECT runKey, ${PLACEHOLDERS} FROM runs WHERE id = ? AND state <> 'finished'
   ON CONFLICT DO NOTHING`;
 
-// A driver spends its time per returned value, so the readings travel as one JSON text.
+// A driver spends its time per returned value, so the readings are returned as one JSON text.
 // `distanceM` and `movingS` stay outside it, because SQLite's JSON rounds to 15 digits.
 const SELECT_SAMPLES = `
   SELECT distanceM, movingS,

@@ -23,7 +23,7 @@ function listMultiples(step: number, fromIndex: number, toIndex: number): number
   );
 }
 
-/** Spans `values`, but for those far from the median, and every one of `requiredValues`. */
+/** Spans `values` without their outliers, and all of `requiredValues`. */
 export function computeValueAxis(
   values: readonly number[],
   requiredValues: readonly number[] = [],

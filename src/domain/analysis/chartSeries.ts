@@ -7,7 +7,7 @@ export type ChartMetric = 'paceSPerKm' | 'cadenceSpm' | 'hr';
 
 export type ChartPoint = {
   distanceM: number;
-  /** Null marks a stretch with no reading, where the line breaks. */
+  /** Null marks an interval with no reading, where the line breaks. */
   value: number | null;
 };
 
@@ -59,7 +59,7 @@ function groupIntoBuckets(samples: readonly Sample[], metric: ChartMetric): Buck
       bucket.max = {distanceM, value};
     }
   }
-  // A short run has fewer samples than buckets, which leaves holes.
+  // A short run has fewer samples than buckets, so the array is sparse.
   return buckets.filter(Boolean);
 }
 

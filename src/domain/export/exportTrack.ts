@@ -41,7 +41,7 @@ export function formatResumeTime({run, pauses}: ExportSource, t: number): string
 }
 
 /**
- * Returns one segment for each stretch between pauses. A sample marks the end of its second, so
+ * Returns one segment for each interval between pauses. A sample marks the end of its second, so
  * each segment opens with an extra point; the segments then add up to the run's time and distance.
  */
 export function createTrackSegments(source: ExportSource): TrackPoint[][] {

@@ -32,7 +32,7 @@ function formatTrackPoint({time, distanceM, sample}: TrackPoint): string {
   );
 }
 
-/** GPX 1.1, with one track segment for each stretch between pauses. */
+/** GPX 1.1, with one track segment for each interval between pauses. */
 export function formatGpx(source: ExportSource): string {
   return [
     XML_DECLARATION,

@@ -33,7 +33,7 @@ export function parseDistanceM(text: string, units: Units): ParseResult<number> 
 }
 
 /** Returns the allowed paces in whole seconds per `units`: 4:01-24:08 per mile. */
-export function getPaceRangeS(units: Units): Range {
+function getPaceRangeS(units: Units): Range {
   return {
     min: Math.round(convertPaceToUnits(RUNNING_PACE_RANGE_S_PER_KM.min, units)),
     max: Math.round(convertPaceToUnits(RUNNING_PACE_RANGE_S_PER_KM.max, units)),

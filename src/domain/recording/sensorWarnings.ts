@@ -13,7 +13,7 @@ import type {RunType} from '../model/run';
 
 export type Connections = Record<DeviceKind, boolean>;
 
-/** A loose strap drops every few seconds, so soon after a warning only a lasting loss gets one. */
+/** A loose strap drops every few seconds, so soon after a warning only a longer disconnection gets one. */
 const REPEAT_STRAP_WARNING_DELAY_S = 15;
 
 /** After a connection this long, the next loss is a new fault and is announced at once. */

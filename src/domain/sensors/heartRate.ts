@@ -6,7 +6,7 @@ const UINT16_FORMAT_FLAG = 0b001;
 const CONTACT_STATUS_MASK = 0b110;
 const NO_CONTACT_STATUS = 0b100;
 
-/** No heart beats faster: a larger value is a sensor fault, such as 0xFF for "invalid". */
+/** A larger value is a sensor fault, such as 0xFF for "invalid". */
 const MAX_HEART_RATE_BPM = 250;
 
 /** Returns null when `bytes` is short, the strap has no skin contact, or the rate is 0 or over 250. */

@@ -14,7 +14,7 @@ export interface Finding {
   strength: number;
 }
 
-/** The smallest change worth telling a runner: spm, ms, degrees, and percentage points. */
+/** The smallest reported change: spm, ms, degrees, and percentage points. */
 const MIN_CHANGES: Record<FindingMetric, number> = {
   cadence: 4,
   contact: 12,

@@ -100,7 +100,7 @@ function computeSignificantChange(
 }
 
 export function computeFormDrift(samples: readonly Sample[]): FormDrift {
-  // Thirds of the running time, so that a long walk home does not become the last third.
+  // Thirds of the running time, so that a final walk does not become the last third.
   const runningSamples = filterRunningSamples(samples);
   const thirdLength = Math.floor(runningSamples.length / 3);
   const pairs = pairSegmentsByPace(

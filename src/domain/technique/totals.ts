@@ -23,7 +23,7 @@ export interface TechniqueTotals {
   sampledDistanceM: number;
   cadenceSpm: WeightedSum;
   stepLengthCm: WeightedSum;
-  /** Covers only the seconds with both insoles, so a drop-out does not read as a limp. */
+  /** Covers only the seconds with both insoles, so a drop-out is not counted as an asymmetry. */
   balanceLeftPct: WeightedSum;
   left: FootTotals;
   right: FootTotals;

@@ -6,7 +6,7 @@ import {formatMetric} from './metricFormat';
 import {rateMetric} from './ratings';
 
 const MIN_BASELINE_RUN_COUNT = 3;
-/** About 3 minutes. The averages of a shorter run say more about its start than about form. */
+/** About 3 minutes. The averages of a shorter run are dominated by its start. */
 const MIN_STEP_COUNT = 500;
 const MIN_STANDARD_DEVIATIONS = 2;
 
@@ -37,7 +37,7 @@ function computeUnusualChange(
 }
 
 /**
- * Cadence minus the expected cadence at the same speed, so that a fast day is not a change of form.
+ * Cadence minus the expected cadence at the same speed, so that a faster run is not a change of form.
  * At one speed, cadence is inversely proportional to step length.
  */
 function computeCadenceOffsetSpm(averages: TechniqueAverages): number | null {

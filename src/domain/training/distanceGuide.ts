@@ -9,7 +9,7 @@ import type {DistanceRange, TrainingLoad} from './trainingLoad';
 const LONGEST_RUN_WINDOW_DAYS = 30;
 const MAX_LONGEST_RUN_FACTOR = 1.1;
 const EASY_RUN_FACTOR = 0.6;
-/** A shorter run is a trial of the insoles, and says nothing about a usual distance. */
+/** A shorter run is a trial of the insoles, and is excluded from the usual distance. */
 const MIN_REFERENCE_RUN_M = 1000;
 /** Below this many units, whole numbers are too coarse for a range. */
 const MIN_WHOLE_NUMBER_RANGE = 10;
@@ -40,8 +40,8 @@ export function computeDistanceGuide(
   const {acuteDistanceM, range} = load;
   const jumpLimitM = MAX_LONGEST_RUN_FACTOR * Math.max(...distancesM);
   const isRestAdvised = load.status === 'loadHigh';
-  // A long run needs a range with room in it, and some running in the last week. A full week
-  // without `loadHigh` is no reason to cut a run below the usual distance.
+  // The guide exceeds `usualRunM` only when `range` has distance left and `acuteDistanceM` is
+  // above 0. It falls below `usualRunM` only with `loadHigh`.
   const remainingM = range === null || acuteDistanceM === 0 ? 0 : range.maxM - acuteDistanceM;
   const maxDistanceM = isRestAdvised
     ? EASY_RUN_FACTOR * usualRunM

@@ -1,7 +1,7 @@
 import type {HealthScore} from './healthScore';
 import type {TechniqueReport} from './techniqueReport';
 
-/** A ratio of about 0.6. Smaller dips come and go with each rest day. */
+/** A ratio of about 0.6. A rest day alone can cause a smaller penalty. */
 const MIN_LOAD_LOW_FOCUS_POINTS = 12;
 
 export interface Focus {

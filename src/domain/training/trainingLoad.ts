@@ -61,7 +61,7 @@ export function computeTrainingLoad({runs, firstRunDate, today}: TrainingHistory
   const chronicRuns = filterLastDays(runs, today, CHRONIC_WINDOW_DAYS);
   const acuteRuns = filterLastDays(chronicRuns, today, DAYS_PER_WEEK);
   const historyDays = Math.max(0, countDaysBetween(firstRunDate ?? today, today));
-  // Days before the first run are unknown, not rest, so they do not dilute the weekly average.
+  // Days before the first run are unknown, not rest, so they do not lower the weekly average.
   const weekCount = clampValue(historyDays + 1, DAYS_PER_WEEK, CHRONIC_WINDOW_DAYS) / DAYS_PER_WEEK;
   const totals = {
     acuteLoad: sumLoad(acuteRuns),

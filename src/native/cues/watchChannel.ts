@@ -13,7 +13,7 @@ export function createWatchChannel(permissions: Permissions): CueChannel {
     const previousId = notificationId;
     notificationId = null;
     if (previousId !== null) {
-      // A notification that cannot be removed must not hold back the next cue.
+      // A notification that cannot be removed must not block the next cue.
       await notifee.cancelNotification(previousId).catch(() => {});
     }
   }

@@ -139,7 +139,7 @@ async function loadAccount(
   }
 
   async function updateSettings(patch: Partial<Settings>): Promise<void> {
-    // A late write would bring back settings that `deleteAllData` removed.
+    // A late write would recreate settings that `deleteAllData` removed.
     if (closing === null) {
       store.dispatch(settingsChanged(patch));
       await settingsStorage.saveSettings(store.getState().settings);

@@ -55,7 +55,7 @@ export class SettingsStorage {
     try {
       return settingsSchema.parse(JSON.parse(json ?? '{}'));
     } catch {
-      // Unreadable settings must not lock the runner out of their runs.
+      // Unreadable settings must not prevent the account from opening.
       return DEFAULT_SETTINGS;
     }
   }

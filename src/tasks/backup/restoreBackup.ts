@@ -122,7 +122,7 @@ export async function restoreBackup(
   } catch (error) {
     throw convertToBackupError(error, 'damaged');
   } finally {
-    // A leftover copy must not turn a committed restore into a failure.
+    // A failed removal must not reject a committed restore.
     await temporaryFiles.remove(path).catch(() => {});
   }
 }

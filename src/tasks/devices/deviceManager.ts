@@ -208,7 +208,7 @@ export class DeviceManager {
   private publishLinks(): void {
     this.publishStatuses();
     this.listeners.emit({type: 'connections', connections: this.getConnections()});
-    // With every sensor silent and timers stopped, this event is the only chance to try again.
+    // With every sensor silent and timers stopped, this event is the only trigger of a retry.
     // Outside a run, retries stop with the timers, and cost no battery in the background.
     if (this.options.store.getState().liveRun !== null) {
       this.advanceClock();

@@ -69,7 +69,7 @@ export interface RunLibrary {
     samples: readonly Sample[],
     checkpoint: RunCheckpoint,
   ): Promise<void>;
-  /** As `appendSamples` without a checkpoint, in one statement: for the ordinary second. */
+  /** As `appendSamples` without a checkpoint, in one statement. */
   appendSample(runId: string, sample: Sample): Promise<void>;
   getUnfinishedRun(): Promise<UnfinishedRun | null>;
   /** Takes the totals from the last stored sample. Idempotent. */
@@ -128,7 +128,7 @@ export async function openRunLibrary(options: RunLibraryOptions): Promise<RunLib
   const changeListeners = new ListenerSet();
   let closing: Promise<void> | undefined;
 
-  /** Holds the connection for the whole operation, so that no write lands between its queries. */
+  /** Holds the connection for the whole operation, so that no write runs between its queries. */
   function bindConnection<Arguments extends unknown[], Result>(
     operation: Operation<Arguments, Result>,
   ) {

@@ -58,7 +58,7 @@ export async function recomputeTrainingFigures(
   );
 }
 
-/** Works through the history a few months at a time, so memory does not grow with its length. */
+/** Processes the history in batches of `INFLUENCE_DAYS`, so memory does not grow with its length. */
 export async function recomputeAllTrainingFigures(database: Database): Promise<void> {
   let fromDate = await findFirstRunDate(database);
   while (fromDate !== null) {

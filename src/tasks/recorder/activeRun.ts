@@ -120,7 +120,7 @@ export class ActiveRun {
     }
   }
 
-  /** `unavailable` also means a tunnel, and needs no warning: the samples flag the gap. */
+  /** `unavailable` includes signal loss, and raises no warning: the samples flag the gap. */
   applyLocationFailure(failure: LocationFailure): void {
     if (failure === 'denied' && !this.isLocationRevoked) {
       this.isLocationRevoked = true;
@@ -207,7 +207,7 @@ export class ActiveRun {
     }
   }
 
-  /** A change during a pause waits for `resume`, and says nothing if it has been undone by then. */
+  /** A change during a pause waits for `resume`, and raises no cue if it has been reverted by then. */
   private applyConnections(connections: Connections): void {
     const {sampler} = this.options;
     if (!connections.hrStrap) {

@@ -6,7 +6,7 @@ import type {RunLibrary} from '../library/runLibrary';
 const RETRY_INTERVAL_MS = 5000;
 
 /**
- * A checkpoint costs several statements, and a lone sample costs one. Between commands only the
+ * A checkpoint costs several statements, and a single sample costs one. Between commands only the
  * calibration evidence changes, and losing its last seconds to a crash is harmless.
  */
 const CHECKPOINT_INTERVAL_S = 30;

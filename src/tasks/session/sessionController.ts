@@ -26,7 +26,7 @@ export type SessionState =
 
 /**
  * Who is signed in, and their open account. It lives outside React, because Android destroys the
- * component tree with its activity while a run goes on.
+ * component tree with its activity while a run continues.
  */
 export class SessionController {
   readonly api: AccountApi;
