@@ -1,4 +1,3 @@
-import {computeSum} from '../arithmetic';
 import {computePaceSPerKm} from '../units/pace';
 
 const PACE_WINDOW_S = 30;
@@ -18,18 +17,14 @@ interface Movement {
   movingS: number;
 }
 
-function sumMovingS(movements: readonly Movement[]): number {
-  return computeSum(movements.map(movement => movement.movingS));
-}
-
-function computeAveragePace(movements: readonly Movement[]): number | null {
-  const distanceM = computeSum(movements.map(movement => movement.distanceM));
-  return computePaceSPerKm(distanceM, sumMovingS(movements));
+function computeMovementPace({distanceM, movingS}: Movement): number | null {
+  return computePaceSPerKm(distanceM, movingS);
 }
 
 /** The last 30 s of moving time, without the braking before a stop and the acceleration after it. */
 export class PaceWindow {
-  private movements: Movement[] = [];
+  private readonly movements: Movement[] = [];
+  private readonly total: Movement = {distanceM: 0, movingS: 0};
   /** The seconds since a stop or a sharp slowdown, held back for `MAX_SPEED_CHANGE_S`. */
   private pendingMovements: Movement[] = [];
   private wasSlow = false;
@@ -52,13 +47,13 @@ export class PaceWindow {
 
   /** Null until the window is full. */
   getPaceSPerKm(): number | null {
-    const isFull = Math.round(sumMovingS(this.movements)) >= PACE_WINDOW_S;
-    return isFull ? computeAveragePace(this.movements) : null;
+    return Math.round(this.total.movingS) >= PACE_WINDOW_S ? computeMovementPace(this.total) : null;
   }
 
   /** The pace of the last second. Null while the runner may be braking or is moving off. */
   getLatestPaceSPerKm(): number | null {
-    return this.isSpeedChanging() ? null : computeAveragePace(this.movements.slice(-1));
+    const latest = this.movements.at(-1);
+    return latest === undefined || this.isSpeedChanging() ? null : computeMovementPace(latest);
   }
 
   private isSpeedChanging(): boolean {
@@ -66,18 +61,25 @@ export class PaceWindow {
   }
 
   private appendPendingMovements(): void {
-    this.movements.push(
-      ...this.pendingMovements.filter(movement => !(this.isAfterStop && this.isSlow(movement))),
+    const keptMovements = this.pendingMovements.filter(
+      movement => !(this.isAfterStop && this.isSlow(movement)),
     );
     this.pendingMovements = [];
     this.isAfterStop = false;
-    while (Math.round(sumMovingS(this.movements.slice(1))) >= PACE_WINDOW_S) {
-      this.movements.shift();
+    for (const movement of keptMovements) {
+      this.movements.push(movement);
+      this.total.distanceM += movement.distanceM;
+      this.total.movingS += movement.movingS;
+    }
+    while (Math.round(this.total.movingS - this.movements[0].movingS) >= PACE_WINDOW_S) {
+      const [oldest] = this.movements.splice(0, 1);
+      this.total.distanceM -= oldest.distanceM;
+      this.total.movingS -= oldest.movingS;
     }
   }
 
   private isSlow(movement: Movement): boolean {
-    const windowPaceSPerKm = computeAveragePace(this.movements) ?? Infinity;
-    return (computeAveragePace([movement]) ?? Infinity) > MAX_STEADY_PACE_RATIO * windowPaceSPerKm;
+    const windowPaceSPerKm = computeMovementPace(this.total) ?? Infinity;
+    return (computeMovementPace(movement) ?? Infinity) > MAX_STEADY_PACE_RATIO * windowPaceSPerKm;
   }
 }
