@@ -9,7 +9,7 @@ import {
   type RecordingHeader,
 } from '../recording/recordingFormat';
 import {generateRecording} from '../simulator/generateRecording';
-import {TEST_PROFILE} from '../testing/testPhone';
+import {DEFAULT_PROFILE} from '../simulator/simulatedRunner';
 import {runReplayCommand} from './replayCommand';
 
 let directory: string;
@@ -32,7 +32,7 @@ async function writeRecording(
     startedAt: '2027-01-24T07:00:00+01:00',
     runType: 'indoor',
     paceTarget: null,
-    profile: TEST_PROFILE,
+    profile: DEFAULT_PROFILE,
     ...fields,
   };
   const {events} = generateRecording(

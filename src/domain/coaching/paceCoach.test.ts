@@ -33,17 +33,25 @@ test('a run that stays on target has no pace cue', () => {
   expect(startRun().runFor(600, 360).listCues('pace')).toEqual([]);
 });
 
-test('a pace that hovers at the tolerance does not flicker, and its return is announced once', () => {
-  const run = startRun().runFor(60, 390);
-  const statuses = new Set();
-  for (let index = 0; index < 6; index++) {
-    statuses.add(getPaceStatus(run.runFor(40, index % 2 === 0 ? 370 : 372)));
+describe('after a slow start, a pace that oscillates around the tolerance', () => {
+  function runAroundTolerance() {
+    const run = startRun().runFor(60, 390);
+    const statuses = [370, 372, 370, 372, 370, 372].map(paceSPerKm =>
+      getPaceStatus(run.runFor(40, paceSPerKm)),
+    );
+    return {run, statuses};
   }
-  run.runFor(300, 362);
 
-  const codes = run.cues.filter(cue => cue.type === 'pace').map(cue => cue.code);
-  expect([...statuses]).toEqual(['tooSlow']);
-  expect(codes.join(' ')).toMatch(/^(tooSlow )+onTarget$/);
+  test('keeps its status', () => {
+    expect(new Set(runAroundTolerance().statuses)).toEqual(new Set(['tooSlow']));
+  });
+
+  test('has one onTarget cue, when it returns to the target', () => {
+    const {cues} = runAroundTolerance().run.runFor(300, 362);
+
+    const codes = cues.filter(cue => cue.type === 'pace').map(cue => cue.code);
+    expect(codes.join(' ')).toMatch(/^(tooSlow )+onTarget$/);
+  });
 });
 
 test('repeats of one cue back off', () => {

@@ -28,7 +28,7 @@ describe('focus', () => {
     );
   });
 
-  test('a small dip in load is not the focus', () => {
+  test('a small decrease in load is not the focus', () => {
     expect(computeInsights(buildWeeklyHistory([20, 20, 20, 14])).focus?.topic).toBe('technique');
   });
 
@@ -137,7 +137,11 @@ describe('calendar', () => {
   });
 });
 
-test('no history gives a non-finite number, a broken sentence or a promise to prevent injury', () => {
+test.each([
+  ['non-finite number', /NaN|Infinity/],
+  ['missing value in a sentence', /undefined|—/],
+  ['claim to prevent injury', /prevent/],
+])('the insights of an arbitrary history contain no %s', (_name, pattern) => {
   const runArbitrary = fc.record({
     daysAgo: fc.integer({min: -3, max: 90}),
     distanceKm: fc.constantFrom(0, 0.05, 3, 12, 100),
@@ -152,7 +156,7 @@ test('no history gives a non-finite number, a broken sentence or a promise to pr
   fc.assert(
     fc.property(fc.array(runArbitrary, {maxLength: 30}), runs => {
       expect(JSON.stringify(computeInsights(buildHistory(runs)), stringifyNumbers)).not.toMatch(
-        /NaN|Infinity|undefined|—|prevent/,
+        pattern,
       );
     }),
     {seed: 1},

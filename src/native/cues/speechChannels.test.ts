@@ -46,10 +46,15 @@ async function emitEvent(eventName, utteranceId = '7') {
   await flushPromises();
 }
 
-test('enables ducking and ignores the silent switch', async () => {
+test('a delivery enables ducking', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   await startDelivery();
   expect(nativeModule.setDucking).toHaveBeenCalledWith(true);
+});
+
+test('a delivery ignores the silent switch', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await startDelivery();
   expect(nativeModule.setIgnoreSilentSwitch).toHaveBeenCalledWith('ignore');
 });
 

@@ -25,6 +25,12 @@ test('appendText creates a missing file, then appends to it', async () => {
   await temporaryFiles.appendText(path, 'a');
   await temporaryFiles.appendText(path, 'é');
   expect(fs.readFileSync(path, 'utf8')).toBe('aé');
+});
+
+test('getSizeBytes counts bytes, not characters', async () => {
+  const path = await temporaryFiles.createPath('run.csv');
+  await temporaryFiles.appendText(path, 'aé');
+
   expect(await temporaryFiles.getSizeBytes(path)).toBe(3);
 });
 

@@ -1,4 +1,5 @@
-import {TEST_IDENTITY, TEST_PROFILE, TestPhone} from '../../../dev/testing/testPhone';
+import {DEFAULT_PROFILE} from '../../../dev/simulator/simulatedRunner';
+import {TEST_IDENTITY, TestPhone} from '../../../dev/testing/testPhone';
 import {DEFAULT_SETTINGS} from '../../store/settingsSlice';
 
 const OTHER_IDENTITY = {email: 'other@example.com', authSubject: 'subject-2'};
@@ -49,7 +50,7 @@ test('the same email reattaches its data under a new authSubject, in any letter 
 
 test('saving a profile keeps the user id and the creation time', async () => {
   const user = phone.getState().user;
-  await phone.account.saveProfile({...TEST_PROFILE, weightKg: 70});
+  await phone.account.saveProfile({...DEFAULT_PROFILE, weightKg: 70});
   await phone.relaunch();
   expect(phone.getState().user).toEqual({...user, weightKg: 70});
 });

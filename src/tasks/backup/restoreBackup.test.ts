@@ -129,7 +129,7 @@ describe('a rejected file', () => {
     ['empty', 'foreign', path => writeFileSync(path, '')],
     ["another app's database", 'foreign', applySql('PRAGMA application_id = 7')],
     ['a newer format', 'newerVersion', applySql('PRAGMA user_version = 999')],
-    ['cut at a page boundary', 'damaged', path => truncateFile(path, -PAGE_BYTES)],
+    ['truncated at a page boundary', 'damaged', path => truncateFile(path, -PAGE_BYTES)],
     ['short of its last byte', 'damaged', path => truncateFile(path, -1)],
     [
       'overwritten at the end',
@@ -161,12 +161,23 @@ describe('a rejected file', () => {
     expect(await readWholeLibrary(target.library)).toEqual(expected);
   });
 
-  test('leaves no copy, and does not block the next restore', async () => {
+  async function openAfterFailedRestore() {
     const target = await openTestLibrary();
     const path = await createBackup(1);
     executeSql(path, 'DROP TABLE laps');
     await expect(restorePath(target, path)).rejects.toThrow();
+    return target;
+  }
+
+  test('leaves no temporary copy', async () => {
+    const target = await openAfterFailedRestore();
+
     expect(readdirSync(join(target.directory, 'temporary'))).toEqual([]);
+  });
+
+  test('does not block the next restore', async () => {
+    const target = await openAfterFailedRestore();
+
     expect(await restorePath(target, await createBackup(1))).toMatchObject({addedRunCount: 1});
   });
 

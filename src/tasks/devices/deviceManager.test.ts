@@ -18,7 +18,7 @@ describe('with no paired device', () => {
     expect(phone.standIns.sensorSource.hasBeenAccessed).toBe(false);
   });
 
-  test('a scan lists the devices in range, and makes the Bluetooth state known', async () => {
+  test('a scan lists the devices in range', async () => {
     const kinds = new Set();
     phone.standIns.sensorSource.setInRange('hrStrap', false);
     phone.account.devices.startScan({
@@ -27,10 +27,16 @@ describe('with no paired device', () => {
     });
     await phone.advanceSeconds(1);
     expect([...kinds]).toEqual(['insoleLeft', 'insoleRight']);
+  });
+
+  test('a scan makes the Bluetooth state known', async () => {
+    phone.account.devices.startScan({onAdvertisement: jest.fn(), onFailure: jest.fn()});
+    await phone.advanceSeconds(1);
+
     expect(phone.getState().devices.bluetoothState).toBe('on');
   });
 
-  test('a paired device has its firmware and battery, and reconnects at the next launch', async () => {
+  test('a paired device is restored and connected at the next launch', async () => {
     await phone.account.devices.pairDevice(SIMULATED_DEVICES.insoleLeft);
     await phone.relaunch();
     expect(getLeftInsole()).toMatchObject({
@@ -128,7 +134,7 @@ describe('with paired devices', () => {
     });
   });
 
-  test('a forgotten device is disconnected, and stays forgotten', async () => {
+  test('a forgotten device is disconnected, and stays unpaired after a relaunch', async () => {
     await phone.account.devices.forgetDevice('insoleLeft');
     await phone.advanceSeconds(10);
     expect(phone.standIns.sensorSource.isConnected('insoleLeft')).toBe(false);

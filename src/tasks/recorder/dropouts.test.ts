@@ -1,7 +1,5 @@
-import {encodeHeartRate, encodeStepFrame} from '../../../dev/recording/encodeFrames';
+import {encodeHeartRate} from '../../../dev/recording/encodeFrames';
 import {TestPhone} from '../../../dev/testing/testPhone';
-
-import {INSOLE_BY_FOOT, type Foot} from '../../domain/model/device';
 
 let phone: TestPhone;
 
@@ -18,19 +16,10 @@ async function emitSteps(
   strideCount: number,
   getTrackerTimeMs = (timeMs: number) => timeMs + 50_000,
 ) {
-  const {clock, sensorSource} = phone.standIns;
   for (let index = 0; index < 2 * strideCount; index++) {
-    const foot: Foot = index % 2 === 0 ? 'left' : 'right';
     await phone.advanceSeconds(0.353);
-    const timestampMs = getTrackerTimeMs(clock.getElapsedMs());
-    const step = {
-      timestampMs,
-      contactMs: 250,
-      footStrike: 'mid',
-      pronationDeg: 6,
-      batteryPct: 80,
-    } as const;
-    sensorSource.emitNotification(INSOLE_BY_FOOT[foot], encodeStepFrame(step));
+    const timestampMs = getTrackerTimeMs(phone.standIns.clock.getElapsedMs());
+    phone.emitStep(index % 2 === 0 ? 'left' : 'right', timestampMs);
   }
 }
 

@@ -4,82 +4,69 @@ import {TestPhone} from '../../../dev/testing/testPhone';
 import {createDistanceGoal} from '../../domain/coaching/paceGoal';
 import {DEVICE_KINDS} from '../../domain/model/device';
 
-type Action = (phone: TestPhone) => unknown;
-
 const deviceKinds = fc.constantFrom(...DEVICE_KINDS);
-const drawNumber = (min: number, max: number) => fc.double({min, max, noNaN: true});
+const generateNumbers = (min: number, max: number) => fc.double({min, max, noNaN: true});
 
 const stepPayloads = fc
   .record({
     timestampMs: fc.nat(2 ** 32 - 1),
     contactMs: fc.integer({min: 0, max: 2500}),
     footStrike: fc.constantFrom('heel', 'mid', 'fore'),
-    pronationDeg: drawNumber(-50, 50),
+    pronationDeg: generateNumbers(-50, 50),
     batteryPct: fc.nat(255),
   })
   .map(encodeStepFrame);
 
 const fixes = fc.record({
-  lat: fc.oneof(drawNumber(52.514, 52.515), drawNumber(-90, 90)),
-  lon: fc.oneof(drawNumber(13.35, 13.351), drawNumber(-180, 180)),
-  accM: fc.option(drawNumber(-1, 60)),
-  speedMps: fc.option(drawNumber(0, 40)),
+  lat: fc.oneof(generateNumbers(52.514, 52.515), generateNumbers(-90, 90)),
+  lon: fc.oneof(generateNumbers(13.35, 13.351), generateNumbers(-180, 180)),
+  accM: fc.option(generateNumbers(-1, 60)),
+  speedMps: fc.option(generateNumbers(0, 40)),
   ageMs: fc.oneof(fc.constant(0), fc.integer({min: -1000, max: 600_000})),
 });
+
+/** Generates functions that apply one of `values` to a phone. */
+function generateActions<Value>(
+  values: fc.Arbitrary<Value>,
+  applyValue: (phone: TestPhone, value: Value) => unknown,
+) {
+  return values.map(value => (phone: TestPhone) => applyValue(phone, value));
+}
 
 const actions = fc.oneof(
   {
     weight: 6,
-    arbitrary: fc.nat(6000).map(
-      (ms): Action =>
-        phone =>
-          phone.advanceSeconds(ms / 1000),
+    arbitrary: generateActions(fc.nat(6000), (phone, durationMs) =>
+      phone.advanceSeconds(durationMs / 1000),
     ),
   },
-  fc.tuple(deviceKinds, fc.oneof(stepPayloads, fc.uint8Array({maxLength: 24}))).map(
-    ([kind, payload]): Action =>
-      phone =>
-        phone.standIns.sensorSource.emitNotification(kind, payload),
+  generateActions(
+    fc.tuple(deviceKinds, fc.oneof(stepPayloads, fc.uint8Array({maxLength: 24}))),
+    (phone, [kind, payload]) => phone.standIns.sensorSource.emitNotification(kind, payload),
   ),
-  fixes.map(
-    (fix): Action =>
-      phone =>
-        phone.standIns.locationSource.emitFix(fix),
+  generateActions(fixes, (phone, fix) => phone.standIns.locationSource.emitFix(fix)),
+  generateActions(fc.tuple(deviceKinds, fc.boolean()), (phone, [kind, isInRange]) =>
+    phone.standIns.sensorSource.setInRange(kind, isInRange),
   ),
-  fc.tuple(deviceKinds, fc.boolean()).map(
-    ([kind, isInRange]): Action =>
-      phone =>
-        phone.standIns.sensorSource.setInRange(kind, isInRange),
+  generateActions(fc.constantFrom('on', 'on', 'off'), (phone, state) =>
+    phone.standIns.sensorSource.setBluetoothState(state),
   ),
-  fc.constantFrom('on', 'on', 'off').map(
-    (state): Action =>
-      phone =>
-        phone.standIns.sensorSource.setBluetoothState(state),
+  generateActions(fc.constantFrom(null, 'denied', 'unavailable'), (phone, failure) =>
+    phone.standIns.locationSource.setFailure(failure),
   ),
-  fc.constantFrom(null, 'denied', 'unavailable').map(
-    (failure): Action =>
-      phone =>
-        phone.standIns.locationSource.setFailure(failure),
+  generateActions(
+    fc.constantFrom('pauseRun', 'resumeRun', 'resumeRun', 'markLap'),
+    (phone, command) => phone.account.recorder[command](),
   ),
-  fc.constantFrom('pauseRun', 'resumeRun', 'resumeRun', 'markLap').map(
-    (command): Action =>
-      phone =>
-        phone.account.recorder[command](),
+  generateActions(generateNumbers(1.2, 6.6), (phone, speedMps) =>
+    phone.account.recorder.matchTreadmillSpeed(speedMps),
   ),
-  drawNumber(1.2, 6.6).map(
-    (speedMps): Action =>
-      phone =>
-        phone.account.recorder.matchTreadmillSpeed(speedMps),
+  generateActions(fc.integer({min: -7_200_000, max: 7_200_000}), (phone, offsetMs) =>
+    phone.standIns.clock.shiftWallTime(offsetMs),
   ),
-  fc.integer({min: -7_200_000, max: 7_200_000}).map(
-    (offsetMs): Action =>
-      phone =>
-        phone.standIns.clock.shiftWallTime(offsetMs),
-  ),
-  fc.boolean().map(
-    (isFrozen): Action =>
-      phone =>
-        (phone.standIns.clock.areTimersFrozen = isFrozen),
+  generateActions(
+    fc.boolean(),
+    (phone, isFrozen) => (phone.standIns.clock.areTimersFrozen = isFrozen),
   ),
 );
 

@@ -1,4 +1,3 @@
-import {encodeStepFrame} from '../../../dev/recording/encodeFrames';
 import {TestPhone} from '../../../dev/testing/testPhone';
 
 let phone: TestPhone;
@@ -11,17 +10,6 @@ afterEach(() => {
   expect(phone.standIns.crashReporter.reports).toEqual([]);
 });
 
-function emitLeftStep(timestampMs: number) {
-  const step = {
-    timestampMs,
-    contactMs: 250,
-    footStrike: 'mid',
-    pronationDeg: 6,
-    batteryPct: 80,
-  } as const;
-  phone.standIns.sensorSource.emitNotification('insoleLeft', encodeStepFrame(step));
-}
-
 describe('samples', () => {
   test('a run has one sample for each whole second', async () => {
     await phone.startRun();
@@ -33,9 +21,9 @@ describe('samples', () => {
   test('sample t includes an event at exactly t, and not one a millisecond later', async () => {
     await phone.startRun();
     await phone.advanceSeconds(1);
-    emitLeftStep(1000);
+    phone.emitStep('left', 1000);
     await phone.advanceSeconds(1.001);
-    emitLeftStep(2001);
+    phone.emitStep('left', 2001);
     await phone.advanceSeconds(1);
     const {samples} = await phone.finishRun();
     expect(samples.map(sample => sample.left !== null)).toEqual([true, false, true]);
@@ -100,26 +88,37 @@ describe('pause', () => {
   test('device sleep during a pause adds no duration', async () => {
     await phone.startRun();
     await phone.advanceSeconds(10);
-    emitLeftStep(10_000);
+    phone.emitStep('left', 10_000);
     phone.account.recorder.pauseRun();
     phone.standIns.clock.sleepDevice(600_000);
     phone.account.recorder.resumeRun();
-    emitLeftStep(610_000);
+    phone.emitStep('left', 610_000);
     await phone.advanceSeconds(10);
     expect((await phone.finishRun()).run.durationS).toBe(20);
   });
 });
 
 describe('laps', () => {
-  test('a live lap equals the stored one, and finish closes the last lap', async () => {
+  async function recordTwoLaps() {
     phone.startRunner();
     await phone.startRun();
     await phone.advanceSeconds(30.5);
     phone.account.recorder.markLap();
     await phone.advanceSeconds(19.5);
+  }
+
+  test('finish closes the last lap', async () => {
+    await recordTwoLaps();
+
+    expect((await phone.finishRun()).laps.map(lap => lap.durationS)).toEqual([30.5, 19.5]);
+  });
+
+  test('a live lap equals the stored one', async () => {
+    await recordTwoLaps();
     const liveLaps = phone.getLiveRun()!.laps;
+
     const {laps} = await phone.finishRun();
-    expect(laps.map(lap => lap.durationS)).toEqual([30.5, 19.5]);
+
     expect(liveLaps).toEqual([laps[0]]);
   });
 
@@ -223,9 +222,9 @@ describe('time', () => {
   test('time in which the phone slept while the runner stood counts', async () => {
     await phone.startRun();
     await phone.advanceSeconds(10);
-    emitLeftStep(10_000);
+    phone.emitStep('left', 10_000);
     phone.standIns.clock.sleepDevice(90_000);
-    emitLeftStep(100_000);
+    phone.emitStep('left', 100_000);
     expect((await phone.finishRun()).run.durationS).toBe(100);
   });
 });
