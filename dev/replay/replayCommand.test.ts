@@ -90,7 +90,7 @@ test('--now sets the date of the insights', async () => {
   expect(insights.weeks[7].weekStart).toBe('2027-02-01');
 });
 
-test('files are one runner, so a treadmill correction calibrates the next run', async () => {
+test('files share one account, so a treadmill correction calibrates the next run', async () => {
   const {runs} = await runReplay(
     await writeRecording(300, {}, [
       {elapsedMs: 300_000, type: 'treadmillDistance', distanceM: 1150},
@@ -118,12 +118,12 @@ test('technique holds the five averages only', async () => {
   expect([runs[0].technique, insights.technique].map(Object.keys)).toEqual([fields, fields]);
 });
 
-test('a deleted run is left out', async () => {
+test('a deleted run is omitted', async () => {
   const {runs} = await runReplay(await writeRecording(5, {}, [{elapsedMs: 6000, type: 'delete'}]));
   expect(runs).toEqual([]);
 });
 
-test('an event that the app refuses is reported with its file and line', async () => {
+test('an event that the app rejects is reported with its file and line', async () => {
   const fileName = await writeRecording(0, {runType: 'outdoor'}, [
     {elapsedMs: 0, type: 'treadmillDistance', distanceM: 1000},
   ]);

@@ -23,19 +23,19 @@ function readSchema(directory) {
   return statements;
 }
 
-test('it migrates to the schema of a new file', async () => {
+test('a version 1 file  migrates to the schema of a new file', async () => {
   const migrated = await openTestLibrary(createVersion1Directory());
   const created = await openTestLibrary();
   expect(readSchema(migrated.directory)).toEqual(readSchema(created.directory));
 });
 
-test('it keeps the user and the devices', async () => {
+test('a version 1 file  keeps the user and the devices', async () => {
   const library = await openVersion1Library();
   expect(await library.getUser()).toEqual(TEST_USER);
   expect(await library.listDevices()).toMatchObject([{kind: 'insoleLeft', bleId: 'AA:BB'}]);
 });
 
-test('it keeps every part of a summary', async () => {
+test('a version 1 file  keeps every part of a summary', async () => {
   expect(await (await openVersion1Library()).getRunSummary('outdoor', 'km')).toMatchObject({
     run: {title: 'River loop 🏃', notes: "Didn't stop", localDate: '2027-01-22', distanceM: 20},
     splits: [{distanceM: 20, paceS: 250}],
@@ -49,7 +49,7 @@ test('it keeps every part of a summary', async () => {
   });
 });
 
-test('it keeps the samples', async () => {
+test('a version 1 file  keeps the samples', async () => {
   expect((await (await openVersion1Library()).listSamples('outdoor'))[0]).toMatchObject({
     lat: 48.8583701,
     lon: 2.2944813,
@@ -61,16 +61,16 @@ test('it keeps the samples', async () => {
   });
 });
 
-test('it keeps the pauses', async () => {
+test('a version 1 file  keeps the pauses', async () => {
   const {path} = await (await openVersion1Library()).createExportFile('outdoor', 'csv');
   expect(readFileSync(path, 'utf8')).toContain('2027-01-22T07:01:05Z,5,');
 });
 
-test('it keeps a treadmill correction', async () => {
+test('a version 1 file  keeps a treadmill correction', async () => {
   expect((await (await openVersion1Library()).listSamples('indoor')).pop().distanceM).toBe(22);
 });
 
-test('it keeps the calibration', async () => {
+test('a version 1 file  keeps the calibration', async () => {
   const {observations} = await (await openVersion1Library()).getCalibration();
   expect(observations).toMatchObject([
     {gait: 'running', scale: expect.closeTo(1.02)},
@@ -78,13 +78,13 @@ test('it keeps the calibration', async () => {
   ]);
 });
 
-test('it keeps an unfinished run', async () => {
+test('a version 1 file  keeps an unfinished run', async () => {
   expect(await (await openVersion1Library()).getUnfinishedRun()).toMatchObject({
     run: {id: 'unfinished', state: 'paused', distanceM: 6},
   });
 });
 
-test('it restores as a backup', async () => {
+test('a version 1 file  restores as a backup', async () => {
   const {library, storage} = await openTestLibrary();
   const file = await storage.createPickedFile(join(createVersion1Directory(), LIBRARY_FILE_NAME));
   expect(await library.restoreBackup(file, () => {})).toMatchObject({addedRunCount: 2});

@@ -54,7 +54,7 @@ describe('a distance-and-time goal', () => {
     });
   });
 
-  test('standing counts, as on a race clock', () => {
+  test('standing counts towards the finish time', () => {
     const {samples} = new CoachedRun().runFor(250, 250).standFor(60).runFor(250, 250);
     expect(computePaceResult(goal, samples)).toMatchObject({result: 'missed', differenceS: 60});
   });

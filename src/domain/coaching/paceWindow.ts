@@ -32,10 +32,10 @@ export class PaceWindow {
 
   addMovement(movement: Movement): void {
     const isSlow = this.isSlow(movement);
-    const isHeldBack = this.isSpeedChanging() || (isSlow && !this.wasSlow);
+    const isDeferred = this.isSpeedChanging() || (isSlow && !this.wasSlow);
     this.wasSlow = isSlow;
     this.pendingMovements.push(movement);
-    if (!isHeldBack || this.pendingMovements.length > MAX_SPEED_CHANGE_S) {
+    if (!isDeferred || this.pendingMovements.length > MAX_SPEED_CHANGE_S) {
       this.appendPendingMovements();
     }
   }

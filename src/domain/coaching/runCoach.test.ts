@@ -50,12 +50,12 @@ describe('a distance-and-time goal', () => {
     });
   });
 
-  test('standing counts against the clock', () => {
+  test('standing reduces the time ahead', () => {
     const run = new CoachedRun({goal}).runFor(250, 250).standFor(30);
     expect(run.coach.getStatus().progress).toMatchObject({aheadS: -20, projectedFinishS: 530});
   });
 
-  test('a split says how far ahead the runner is', () => {
+  test('a split cue includes the time ahead', () => {
     const splitCue = new CoachedRun({goal}).runFor(250, 250).cues.find(cue => cue.type === 'split');
     expect(splitCue.speechText).toMatch(/10 seconds ahead\.$/);
   });

@@ -61,7 +61,7 @@ describe('profile', () => {
     ]);
   });
 
-  test('a refusal names the allowed range', () => {
+  test('an error message names the allowed range', () => {
     expect(parseHeightCm('95').message).toContain('100 to 230 cm');
   });
 
@@ -79,13 +79,13 @@ describe('distance', () => {
     expect(parseDistanceM('3.1', 'mi').value).toBeCloseTo(4989, 0);
   });
 
-  test('5,2,5 gets a message that says what to type', () => {
+  test('5,2,5 gets a message with the valid range and an example', () => {
     expect(parseDistanceM('5,2,5', 'km').message).toBe(
       'Enter a distance from 0.1 to 100 km, like 5.25.',
     );
   });
 
-  test('a refusal names the range in miles', () => {
+  test('an error message names the range in miles', () => {
     expect(parseDistanceM('63', 'mi').message).toContain('0.07 to 62.13 mi');
   });
 });
@@ -95,11 +95,11 @@ describe('pace and time', () => {
     expect(parsePaceSPerKm(text, 'km').value).toBe(330);
   });
 
-  test.each(['5.5', '5:60', '2:29', '15:01', ''])('pace %p is refused', text => {
+  test.each(['5.5', '5:60', '2:29', '15:01', ''])('pace %p is rejected', text => {
     expect(parsePaceSPerKm(text, 'km').isValid).toBe(false);
   });
 
-  test('a refusal names the range per mile', () => {
+  test('an error message names the range per mile', () => {
     expect(parsePaceSPerKm('3:00', 'mi').message).toContain('4:01 to 24:08 /mi');
   });
 
@@ -140,7 +140,7 @@ describe('sign-in', () => {
   });
 
   test.each(['', 'runner', 'runner@example', 'a b@example.com', 'a@example..com'])(
-    'email %p is refused',
+    'email %p is rejected',
     text => {
       expect(parseEmail(text).isValid).toBe(false);
     },

@@ -34,7 +34,7 @@ test('slowing down is not a change of form', () => {
   expect(listTitles(samples)).toEqual([]);
 });
 
-test('walking home is not a change of form', () => {
+test('a final walk is not a change of form', () => {
   const samples = simulateRun([
     {durationS: 900, paceSPerKm: 330},
     {durationS: 600, paceSPerKm: 720},

@@ -39,7 +39,7 @@ test('with no range yet, the guide stops at the usual run', () => {
   );
 });
 
-test('a big week during the baseline does not suggest rest', () => {
+test('a high-load week during the baseline does not suggest rest', () => {
   expect(describeGuide(buildWeeklyHistory([10, 10, 60])).title).not.toContain('Rest');
 });
 

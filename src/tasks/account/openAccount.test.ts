@@ -31,7 +31,7 @@ function overwriteSettings(json: string) {
   [...items.keys()].forEach(key => items.set(key, json));
 }
 
-test('a second account sees nothing of the first', async () => {
+test('a second account has no data of the first', async () => {
   await phone.startRun();
   await switchAccount(OTHER_IDENTITY);
   await expectEmptyAccount();

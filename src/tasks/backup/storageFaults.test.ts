@@ -40,7 +40,7 @@ test('samples that failed on a full disk are stored by a retry', async () => {
   await library.close();
 });
 
-test('a restore onto a full disk says so and adds no run', async () => {
+test('a restore onto a full disk fails as storageFull and adds no run', async () => {
   const {library: source} = await openTestLibrary();
   await storeFinishedRun(source, {samples: SAMPLES});
   const {library, storage, fillDisk} = await openOnLimitedDisk();
@@ -53,7 +53,7 @@ test('a restore onto a full disk says so and adds no run', async () => {
   await library.close();
 });
 
-test('a backup onto a full disk says so', async () => {
+test('a backup onto a full disk fails as storageFull', async () => {
   const {library, connection} = await openOnLimitedDisk();
   jest.spyOn(connection, 'execute').mockRejectedValueOnce(new Error('database or disk is full'));
   await expect(library.createBackupFile()).rejects.toMatchObject({reason: 'storageFull'});

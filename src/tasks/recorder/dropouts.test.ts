@@ -83,7 +83,7 @@ describe('insoles', () => {
     expect(getSample()).toMatchObject({t: 62, distanceM, cadenceSpm: null});
   });
 
-  test('with Bluetooth off, GPS carries an outdoor run', async () => {
+  test('with Bluetooth off, GPS measures an outdoor run', async () => {
     const runner = phone.startRunner();
     await phone.startRun({type: 'outdoor'});
     await phone.advanceSeconds(60);
@@ -107,7 +107,7 @@ describe('insoles', () => {
     ]);
   });
 
-  test('a tracker restart disturbs neither the duration nor the cadence', async () => {
+  test('a tracker restart changes neither the duration nor the cadence', async () => {
     await phone.startRun();
     await emitSteps(50);
     await emitSteps(50, timeMs => timeMs - 35_000);
@@ -186,7 +186,7 @@ describe('heart-rate strap', () => {
     expect(phone.listSpokenCodes().at(-1)).toBe('strapDisconnected');
   });
 
-  test('a connected strap that goes silent is null within 5 s', async () => {
+  test('a connected strap that stops notifying is null within 5 s', async () => {
     await phone.startRun();
     await phone.advanceSeconds(1);
     phone.standIns.sensorSource.emitNotification('hrStrap', encodeHeartRate(150));
@@ -194,7 +194,7 @@ describe('heart-rate strap', () => {
     expect(getSample().hr).toBeNull();
   });
 
-  test('a paired strap that was left at home causes no warning', async () => {
+  test('a paired strap that is out of range at the start causes no warning', async () => {
     phone.standIns.sensorSource.setInRange('hrStrap', false);
     await phone.startRun();
     await phone.advanceSeconds(30);

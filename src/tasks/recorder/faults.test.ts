@@ -52,7 +52,7 @@ describe('a full disk', () => {
     expect(phone.getLiveRun()?.hasStorageFault).toBe(false);
   });
 
-  test('rejects finish and keeps the run, so that a second finish stores it whole', async () => {
+  test('rejects finish and keeps the run, so that a second finish stores every sample', async () => {
     await phone.startRun();
     fillDisk();
     await phone.advanceSeconds(30);
@@ -81,7 +81,7 @@ describe('a full disk', () => {
 });
 
 describe('location', () => {
-  test('when it is revoked, the runner is told once and steps carry the distance', async () => {
+  test('when it is revoked, one warning is raised and steps measure the distance', async () => {
     await phone.startRun({type: 'outdoor'});
     await phone.advanceSeconds(30);
     phone.standIns.locationSource.setFailure('denied');

@@ -35,7 +35,7 @@ describe('with timers frozen', () => {
     expect(await phone.account.library.listSamples(phone.getLiveRun()!.id)).toHaveLength(20);
   });
 
-  test('GPS fixes drive the reconnection of both insoles', async () => {
+  test('GPS fixes trigger the reconnection of both insoles', async () => {
     const {clock, sensorSource} = phone.standIns;
     phone.startRunner();
     clock.areTimersFrozen = true;
@@ -48,7 +48,7 @@ describe('with timers frozen', () => {
     expect(sensorSource.isConnected('insoleLeft')).toBe(true);
   });
 
-  test('with every sensor silent, an attempt that times out starts the next one', async () => {
+  test('with no sensor events, an attempt that times out starts the next one', async () => {
     const {clock, sensorSource} = phone.standIns;
     await phone.startRun();
     await phone.advanceSeconds(10);

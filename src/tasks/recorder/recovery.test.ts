@@ -9,7 +9,7 @@ beforeEach(async () => {
   phone.startRunner();
 });
 
-test('after the process dies, the same run is offered paused, with its goal and laps', async () => {
+test('after a process death, the same run is recovered as paused, with its goal and laps', async () => {
   const plan = {
     type: 'outdoor',
     goal: createPaceGoal(300),
@@ -62,7 +62,7 @@ test('a resumed run continues its time and distance, and counts the downtime as 
   expect(Math.abs(run.distanceM - 400)).toBeLessThan(25);
 });
 
-test('a split from before the process died is not announced again', async () => {
+test('a split from before a process death is not announced again', async () => {
   await phone.startRun({type: 'outdoor'});
   await phone.advanceSeconds(340);
   expect(phone.listSpokenCodes()).toContain('split');
@@ -73,7 +73,7 @@ test('a split from before the process died is not announced again', async () => 
   expect(phone.listSpokenCodes()).toEqual([]);
 });
 
-test('a run that is finished days after the process died ends at its last sample', async () => {
+test('a run that is finished days after a process death ends at its last sample', async () => {
   await phone.startRun();
   await phone.advanceSeconds(30.5);
   await phone.relaunch(3 * 86_400);

@@ -49,13 +49,13 @@ test('the token is in the keychain', async () => {
   expect(await services.secureStore.read()).toBe('first');
 });
 
-test('a keychain that fails hides no local data', async () => {
+test('local data opens when the keychain fails', async () => {
   services.secureStore.read = () => Promise.reject(new Error('keychain is locked'));
   await relaunchApp();
   expect(getStoredHeightCm()).toBe(176);
 });
 
-test('a keychain entry that survives a reinstall does not sign in', async () => {
+test('a keychain entry that remains after a reinstall does not sign in', async () => {
   await services.keyValueStore.removeMany(await services.keyValueStore.getAllKeys());
   await relaunchApp();
   expect(session.getState().status).toBe('signedOut');
