@@ -1,14 +1,14 @@
 import initSqlJs from 'sql.js';
-import {DEVICE_KINDS} from '../../src/domain/model/device';
-import type {Profile} from '../../src/domain/model/profile';
+import {DEVICE_KINDS, INSOLE_BY_FOOT, type Foot} from '../../src/domain/model/device';
 import type {Sample} from '../../src/domain/model/sample';
 import type {RunPlan} from '../../src/domain/recording/runSampler';
 import type {AccountState} from '../../src/store/accountStore';
 import type {LiveRun} from '../../src/store/liveRunSlice';
 import {openAccount, type Account, type AccountIdentity} from '../../src/tasks/account/openAccount';
 import type {RunSummary} from '../../src/tasks/library/runSummary';
+import {encodeStepFrame} from '../recording/encodeFrames';
 import {startLiveSimulation} from '../simulator/liveSimulation';
-import {SimulatedRunner, type RunnerControls} from '../simulator/simulatedRunner';
+import {DEFAULT_PROFILE, SimulatedRunner, type RunnerControls} from '../simulator/simulatedRunner';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
 import {SIMULATED_DEVICES} from '../standIns/fakeSensorSource';
 import {interceptStatements} from '../standIns/interceptStatements';
@@ -16,13 +16,6 @@ import {createMemoryStorage, type MemoryStorage} from '../standIns/sqliteInMemor
 import {VirtualClock} from '../standIns/virtualClock';
 import {flushPromises} from './flushPromises';
 
-export const TEST_PROFILE: Profile = {
-  heightCm: 176,
-  weightKg: 68,
-  birthYear: 1990,
-  maxHr: 190,
-  units: 'km',
-};
 export const TEST_IDENTITY: AccountIdentity = {
   email: 'runner@example.com',
   authSubject: 'subject-1',
@@ -52,7 +45,7 @@ export class TestPhone {
   static async createPaired(): Promise<TestPhone> {
     const phone = await TestPhone.create();
     const account = await phone.openAccount();
-    await account.saveProfile(TEST_PROFILE);
+    await account.saveProfile(DEFAULT_PROFILE);
     for (const kind of DEVICE_KINDS) {
       await account.devices.pairDevice(SIMULATED_DEVICES[kind]);
     }
@@ -105,14 +98,25 @@ export class TestPhone {
     this.seed += 1;
     const runner = new SimulatedRunner({
       seed: this.seed,
-      heightCm: TEST_PROFILE.heightCm,
       controls: {paceSPerKm: 300, paceDriftPct: 0, heartRateBpm: null, ...controls},
     });
     startLiveSimulation(runner, this.standIns);
     return runner;
   }
 
-  /** Starts an indoor free run unless `plan` says otherwise. */
+  /** Sends one frame with good form. `timestampMs` is on the tracker's clock. */
+  emitStep(foot: Foot, timestampMs: number): void {
+    const frame = encodeStepFrame({
+      timestampMs,
+      contactMs: 250,
+      footStrike: 'mid',
+      pronationDeg: 6,
+      batteryPct: 80,
+    });
+    this.standIns.sensorSource.emitNotification(INSOLE_BY_FOOT[foot], frame);
+  }
+
+  /** Starts an indoor free run unless `plan` overrides it. */
   startRun(plan: Partial<RunPlan> = {}): Promise<void> {
     return this.account.recorder.startRun({type: 'indoor', goal: null, formTargets: null, ...plan});
   }
