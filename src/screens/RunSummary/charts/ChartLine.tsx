@@ -7,8 +7,7 @@ import {type ChartModel, computeHeightFraction} from './chartModel';
 /** Two hexadecimal digits, appended to the line's colour. */
 const FILL_ALPHA = {top: '47', bottom: '00'};
 
-/** Fills its parent. Memoized, so that moving the cursor does not redraw it. */
-export const ChartLine = memo(function ChartLine({
+function UnmemoizedChartLine({
   model,
   totalDistanceM,
 }: {
@@ -49,4 +48,7 @@ export const ChartLine = memo(function ChartLine({
       )}
     </CartesianChart>
   );
-});
+}
+
+/** Fills its parent. Memoized, so that moving the cursor does not redraw it. */
+export const ChartLine = memo(UnmemoizedChartLine);
