@@ -94,6 +94,14 @@ test.describe('photo', () => {
     await expect(getButton(page, 'Change photo')).toBeVisible();
   });
 
+  test('a photo is removed after a confirmation', async ({page}) => {
+    await chooseFile(page, 'Add a photo', 'me.png', await page.screenshot(), 'image/png');
+    await getButton(page, 'Remove').click();
+    await getSheetButton(page, 'Remove photo').click();
+
+    await expect(getButton(page, 'Add a photo')).toBeVisible();
+  });
+
   test('a file that is not an image is refused', async ({page}) => {
     await chooseFile(page, 'Add a photo', 'me.png', Buffer.from('not an image'), 'image/png');
 

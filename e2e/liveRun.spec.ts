@@ -122,3 +122,22 @@ test('a finish that fails on a full disk can be retried', async ({app, page}) =>
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('heading', {name: 'Run summary'})).toBeVisible();
 });
+
+test('Live run shows step length and heart rate', async ({app, page}) => {
+  await app.open('no-runs', {heartRateBpm: 150});
+  await startRun(app, page, {type: 'Indoor'});
+  await app.advanceSeconds(15);
+
+  await expect(page.getByTestId('live-step-length')).toHaveText(/^(9|10|11)\d$/);
+  await expect(page.getByTestId('live-heart-rate')).toHaveText(/^1[45]\d$/);
+});
+
+test('a distance goal shows the time behind and the projected finish', async ({app, page}) => {
+  await app.open('no-runs', {paceSPerKm: 360});
+  await startRun(app, page, {type: 'Outdoor', race: {distance: '5K', finishTime: '25:00'}});
+  await app.advanceSeconds(90);
+
+  await expect(page.getByText('Behind', {exact: true})).toBeVisible();
+  await expect(page.getByTestId('live-time-gap')).toHaveText(/^0:[12]\d$/);
+  await expect(page.getByTestId('live-projected-finish')).toHaveText(/^(2[89]|3[01]):\d\d$/);
+});

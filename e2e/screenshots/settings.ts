@@ -72,8 +72,8 @@ defineScreenshot('settings-restore-complete', async ({app, page}) => {
 defineScreenshot('settings-profile-with-photo', async ({app, page}) => {
   await app.open(null);
   await createAccount(app, page);
-  const picture = await page.screenshot({clip: {x: 95, y: 120, width: 200, height: 200}});
+  const photoBytes = await page.screenshot({clip: {x: 95, y: 120, width: 200, height: 200}});
   await openSetting(app, page, 'Profile');
-  await chooseFile(page, 'Add a photo', 'me.png', picture, 'image/png');
+  await chooseFile(page, 'Add a photo', 'me.png', photoBytes, 'image/png');
   await expect(getButton(page, 'Change photo')).toBeVisible();
 });

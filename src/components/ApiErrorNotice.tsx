@@ -60,7 +60,7 @@ function describeFailure(failure: ApiFailure, isOnline: boolean): Message {
   }
 }
 
-/** Words a failed server call for the runner. */
+/** Describes a failed server call for the runner. */
 export function ApiErrorNotice({error}: {error: Error | null}): ReactElement | null {
   const isOnline = useIsOnline();
   return error && <Notice {...describeFailure(classifyApiError(error), isOnline)} />;

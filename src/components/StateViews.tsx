@@ -40,7 +40,11 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       <View
-        style={[styles.halo, {borderColor: colors.track, backgroundColor: colors.surface}, shadow]}>
+        style={[
+          styles.iconCircle,
+          {borderColor: colors.track, backgroundColor: colors.surface},
+          shadow,
+        ]}>
         <Icon name={icon} size={38} color={TONE_COLORS[tone].foreground} />
       </View>
       <Text variant="subtitle" role="heading" align="center">
@@ -72,7 +76,7 @@ export function ErrorState({title, onRetry}: {title: string; onRetry: () => void
 
 const styles = StyleSheet.create({
   state: {flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, paddingVertical: SPACING.xl},
-  halo: {
+  iconCircle: {
     width: 112,
     height: 112,
     alignSelf: 'center',

@@ -5,7 +5,7 @@ import {type ColorName, getNumeralStyle, TEXT_STYLES, type TextVariant, useTheme
 const MAX_TEXT_SCALE = 1.6;
 const MAX_SCALED_NUMERAL_SIZE = 24;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `textSecondary` for the variants `detail`, `caption` and `label`, else to `text`. */
   color?: ColorName;

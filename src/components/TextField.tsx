@@ -53,7 +53,7 @@ export function TextField({
 }
 
 /** The reason for refusing an input, on its own background so that it is legible on the gradient. */
-export function FieldError({error}: {error?: string | null}): ReactElement | null {
+function FieldError({error}: {error?: string | null}): ReactElement | null {
   const styles = useStyles();
   useAnnouncement(error);
   if (!error) {

@@ -3,7 +3,7 @@ import {DEVICE_NAMES, type DeviceKind, type Foot, INSOLE_BY_FOOT} from '../model
 import type {RunType} from '../model/run';
 
 /** A battery at or under this level gets one warning per run. */
-export const LOW_BATTERY_PCT = 10;
+const LOW_BATTERY_PCT = 10;
 
 export function isBatteryLow(batteryPct: number | null): boolean {
   return batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;

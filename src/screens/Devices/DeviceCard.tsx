@@ -31,8 +31,8 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
   const forgetDevice = useForgetDevice();
   const formatTimestamp = useFormatTimestamp();
   const name = DEVICE_NAMES[kind];
-  const noun = name.toLowerCase();
-  const picture =
+  const lowercaseName = name.toLowerCase();
+  const illustration =
     kind === 'hrStrap' ? (
       <IconTile name={DEVICE_ICONS[kind]} />
     ) : (
@@ -49,10 +49,12 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
     return (
       <ListCard>
         <ListRow
-          leading={picture}
+          leading={illustration}
           title={name}
           detail={kind === 'hrStrap' ? 'Optional, for heart-rate zones' : 'Needed to start a run'}
-          trailing={<BadgeButton label="Pair" spokenLabel={`Pair ${noun}`} onPress={onPair} />}
+          trailing={
+            <BadgeButton label="Pair" spokenLabel={`Pair ${lowercaseName}`} onPress={onPair} />
+          }
         />
       </ListCard>
     );
@@ -61,7 +63,7 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
     <>
       <ListCard>
         <ListRow
-          leading={picture}
+          leading={illustration}
           title={name}
           detail={device.name}
           trailing={<Badge {...LINK_BADGES[link]} maxTextScale={1} />}
@@ -75,14 +77,14 @@ export function DeviceCard({kind, onPair}: {kind: DeviceKind; onPair: () => void
           />
         </Row>
         <Button
-          label={`Forget ${noun}`}
+          label={`Forget ${lowercaseName}`}
           variant="dangerLink"
           onPress={() => setIsConfirming(true)}
         />
       </ListCard>
       {isConfirming && (
         <ConfirmSheet
-          title={`Forget the ${noun}?`}
+          title={`Forget the ${lowercaseName}?`}
           message="Your runs stay as they are. You’ll need to pair it again to use it."
           confirmLabel="Forget"
           isBusy={forgetDevice.isPending}

@@ -16,7 +16,7 @@ export function FirstRunView({onStartRun}: {onStartRun: () => void}): ReactEleme
   const insoleHeight = 0.56 * ringSize;
   return (
     <>
-      <View style={styles.hero}>
+      <View style={styles.introduction}>
         <HealthRing health={null} size={ringSize} strokeWidth={14}>
           <Row>
             <Insole foot="left" height={insoleHeight} />
@@ -53,6 +53,6 @@ export function FirstRunView({onStartRun}: {onStartRun: () => void}): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', gap: 2, marginBottom: SPACING.xs},
+  introduction: {alignItems: 'center', gap: 2, marginBottom: SPACING.xs},
   title: {marginTop: SPACING.sm},
 });

@@ -26,12 +26,12 @@ export function ScoreRing({
     <Touchable aria-label={`Running Health: ${status}`} onPress={onPress} style={styles.ring}>
       <HealthRing
         health={health}
-        size={scale * (isCompact ? 204 : 228)}
+        size={scale * (isCompact ? 216 : 228)}
         strokeWidth={isCompact ? 13 : 16}>
         <Text variant="label" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           Running Health
         </Text>
-        <Numeral size={isCompact ? 64 : 76} color={health ? 'text' : 'textSecondary'}>
+        <Numeral size={isCompact ? 60 : 76} color={health ? 'text' : 'textSecondary'}>
           {formatNumber(health && health.score)}
         </Numeral>
         {health ? (

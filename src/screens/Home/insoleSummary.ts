@@ -6,10 +6,10 @@ import {
 import type {IconName} from '../../components/Icon';
 import {INSOLE_BY_FOOT} from '../../domain/model/device';
 import {
+  type DevicesState,
   selectDisconnectedFeet,
   selectIsBluetoothUsable,
   selectUnpairedFeet,
-  type DevicesState,
 } from '../../store/devicesSlice';
 import type {ColorName} from '../../theme';
 
@@ -21,7 +21,7 @@ interface InsoleSummary {
   route: 'Pairing' | 'Devices';
 }
 
-function buildProblem(
+function createWarningSummary(
   label: string,
   icon: IconName,
   route: InsoleSummary['route'] = 'Devices',
@@ -32,21 +32,21 @@ function buildProblem(
 export function summarizeInsoles(devices: DevicesState): InsoleSummary {
   const unpairedFeet = selectUnpairedFeet(devices);
   if (unpairedFeet.length > 0) {
-    return buildProblem(formatPairLabel(unpairedFeet), 'circle-plus', 'Pairing');
+    return createWarningSummary(formatPairLabel(unpairedFeet), 'circle-plus', 'Pairing');
   }
   if (!selectIsBluetoothUsable(devices)) {
-    return buildProblem(
+    return createWarningSummary(
       devices.bluetoothState === 'off' ? 'Bluetooth off' : 'No Bluetooth',
       'circle-exclamation',
     );
   }
   const disconnectedFeet = selectDisconnectedFeet(devices);
   if (disconnectedFeet.some(foot => devices.byKind[INSOLE_BY_FOOT[foot]].link === 'connecting')) {
-    return {...buildProblem('Connecting…', 'rotate'), color: 'textSecondary'};
+    return {...createWarningSummary('Connecting…', 'rotate'), color: 'textSecondary'};
   }
   if (disconnectedFeet.length > 0) {
     const oneFootLabel = `${FOOT_NAMES[disconnectedFeet[0]]} not connected`;
-    return buildProblem(
+    return createWarningSummary(
       disconnectedFeet.length === 1 ? oneFootLabel : 'Not connected',
       'link-slash',
     );

@@ -16,7 +16,7 @@ const BANNER_COLORS: Record<
   BannerTone,
   {background: ColorName; title: ColorName; detail: ColorName}
 > = {
-  quiet: {background: 'surface', title: 'text', detail: 'textSecondary'},
+  neutral: {background: 'surface', title: 'text', detail: 'textSecondary'},
   primary: {background: 'primary', title: 'onPrimary', detail: 'onPrimary'},
   accent: {background: 'accent', title: 'onAccent', detail: 'onAccent'},
   good: {background: 'goodBackground', title: 'good', detail: 'text'},
@@ -52,8 +52,8 @@ export function CoachBanner({
     <Animated.View
       accessible
       testID="coach-banner"
-      // The quiet banner's detail changes every second.
-      aria-live={tone === 'quiet' ? 'off' : 'polite'}
+      // The neutral banner's detail changes every second.
+      aria-live={tone === 'neutral' ? 'off' : 'polite'}
       style={[styles.banner, {height}, shadow, backgroundStyle]}>
       <Animated.View
         key={title}
@@ -63,7 +63,7 @@ export function CoachBanner({
           <Icon
             name={icon}
             size={isCompact ? 20 : 24}
-            color={tone === 'quiet' ? 'primary' : bannerColors.title}
+            color={tone === 'neutral' ? 'primary' : bannerColors.title}
           />
         </View>
         <View style={styles.text}>

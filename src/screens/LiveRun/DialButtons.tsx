@@ -39,7 +39,13 @@ export function MuteButton(): ReactElement {
   );
 }
 
-export function TreadmillButton({isEstimate}: {isEstimate: boolean}): ReactElement {
+interface TreadmillButtonProps {
+  isEstimate: boolean;
+  /** A match needs steps, which a paused run does not record. */
+  isPaused: boolean;
+}
+
+export function TreadmillButton({isEstimate, isPaused}: TreadmillButtonProps): ReactElement {
   const {recorder} = useAccount();
   const units = useUnits();
   const [isOpen, setIsOpen] = useState(false);
@@ -56,7 +62,8 @@ export function TreadmillButton({isEstimate}: {isEstimate: boolean}): ReactEleme
         icon="gauge-high"
         label="Match treadmill speed"
         caption={'Match\ntreadmill\nspeed'}
-        variant={isEstimate ? 'accent' : 'surface'}
+        variant={isEstimate && !isPaused ? 'accent' : 'surface'}
+        isDisabled={isPaused}
         size={MIN_TOUCH_SIZE}
         onPress={() => setIsOpen(true)}
       />

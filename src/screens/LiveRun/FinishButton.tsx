@@ -9,7 +9,7 @@ import {ControlCaption, Disc} from './RoundButton';
 
 const HOLD_DURATION_MS = 1000;
 /** A runner's thumb moves while it holds. */
-const MAX_DRIFT = 48;
+const MAX_TOUCH_DISTANCE = 48;
 /** The ring shows how much longer to hold, so it also fills under reduced motion. */
 const FILL_TIMING = {
   duration: HOLD_DURATION_MS,
@@ -30,7 +30,7 @@ export function FinishButton({size, ringSize, isBusy, onFinish}: FinishButtonPro
   const gesture = useLongPressGesture({
     enabled: !isBusy,
     minDuration: HOLD_DURATION_MS,
-    maxDistance: MAX_DRIFT,
+    maxDistance: MAX_TOUCH_DISTANCE,
     shouldCancelWhenOutside: false,
     onBegin: () => {
       'worklet';

@@ -101,7 +101,7 @@ export function PaceDial({run, isCompact}: {run: LiveRun; isCompact: boolean}): 
         </ProgressRing>
       </View>
       <Row align="flex-start" justify={run.type === 'indoor' ? 'space-between' : 'flex-end'}>
-        {run.type === 'indoor' && <TreadmillButton isEstimate={isEstimate} />}
+        {run.type === 'indoor' && <TreadmillButton isEstimate={isEstimate} isPaused={isPaused} />}
         <MuteButton />
       </Row>
       {coachStatus.progress && (

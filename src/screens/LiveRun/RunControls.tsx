@@ -19,17 +19,17 @@ interface RunControlsProps {
   onEnded: (runId: string | null) => void;
 }
 
-function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElement {
+function UnmemoizedRunControls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElement {
   const {recorder, store} = useAccount();
   const bottomPadding = useBottomPadding();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const finishing = useMutation({
+  const finishMutation = useMutation({
     mutationFn: () => recorder.finishRun(),
     onSuccess: leaveRun,
     onError: () => setOpenSheet('saveFailed'),
   });
-  const discarding = useMutation({
+  const discardMutation = useMutation({
     mutationFn: () => recorder.discardRun(),
     onSuccess: () => leaveRun(null),
   });
@@ -39,10 +39,10 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
   function requestFinish(): void {
     recorder.pauseRun();
     if (isShortRun(store.getState().liveRun?.sample ?? null)) {
-      discarding.reset();
+      discardMutation.reset();
       setOpenSheet('discard');
     } else {
-      finishing.mutate();
+      finishMutation.mutate();
     }
   }
 
@@ -57,13 +57,13 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
       message: 'This run is very short. Discarding deletes its time, distance and steps for good.',
       confirmLabel: 'Discard run',
       cancelLabel: 'Keep run',
-      isBusy: discarding.isPending,
-      isConfirmDisabled: finishing.isPending,
-      error: discarding.isError
+      isBusy: discardMutation.isPending,
+      isConfirmDisabled: finishMutation.isPending,
+      error: discardMutation.isError
         ? {title: 'We couldn’t discard it', detail: 'Please try again.'}
         : null,
-      onConfirm: () => discarding.mutate(),
-      onCancel: () => finishing.mutate(),
+      onConfirm: () => discardMutation.mutate(),
+      onCancel: () => finishMutation.mutate(),
     },
     saveFailed: {
       title: 'We couldn’t save your run',
@@ -72,8 +72,8 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
       confirmLabel: 'Retry',
       cancelLabel: 'Back to the run',
       isDestructive: false,
-      isBusy: finishing.isPending,
-      onConfirm: () => finishing.mutate(),
+      isBusy: finishMutation.isPending,
+      onConfirm: () => finishMutation.mutate(),
       onCancel: closeSheet,
     },
   };
@@ -104,7 +104,7 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
         <FinishButton
           size={sideSize}
           ringSize={mainSize}
-          isBusy={finishing.isPending}
+          isBusy={finishMutation.isPending}
           onFinish={requestFinish}
         />
       </View>
@@ -115,7 +115,7 @@ function Controls({isPaused, isCompact, onEnded}: RunControlsProps): ReactElemen
 }
 
 /** Memoized, so that each second's sample does not reconfigure the gesture during a hold. */
-export const RunControls = memo(Controls);
+export const RunControls = memo(UnmemoizedRunControls);
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs},

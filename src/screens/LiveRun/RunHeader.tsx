@@ -74,7 +74,7 @@ export function RunHeader({run, lostFeet, isCompact}: RunHeaderProps): ReactElem
         align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={isCompact ? 1 : 1.15}
         style={styles.title}>
         {formatTitle(run.goal, units, isCompact)}
       </Text>

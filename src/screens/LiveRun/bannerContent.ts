@@ -24,7 +24,7 @@ const LAP_DISPLAY_S = 6;
 /** After this, only the dial says that the pace is an estimate. */
 const ESTIMATE_DISPLAY_S = 180;
 
-export type BannerTone = 'quiet' | 'primary' | 'accent' | 'good' | 'fair' | 'poor';
+export type BannerTone = 'neutral' | 'primary' | 'accent' | 'good' | 'fair' | 'poor';
 
 export interface BannerContent {
   tone: BannerTone;
@@ -42,7 +42,7 @@ interface BannerInputs {
 }
 
 const MEASURING: BannerContent = {
-  tone: 'quiet',
+  tone: 'neutral',
   icon: 'ruler-horizontal',
   title: 'Measuring your stride',
   detail: 'Run steadily while GPS settles',
@@ -53,13 +53,13 @@ const PACE_BANNERS: Record<LivePaceStatus, BannerContent> = {
   tooFast: {tone: 'primary', icon: 'angles-down', title: PACE_STATUS_TITLES.tooFast, detail: ''},
   onTarget: {tone: 'good', icon: 'circle-check', title: PACE_STATUS_TITLES.onTarget, detail: ''},
   settling: {
-    tone: 'quiet',
+    tone: 'neutral',
     icon: 'person-running',
     title: 'Settle into your pace',
     detail: 'Coaching follows 30 s of running',
   },
   standing: {
-    tone: 'quiet',
+    tone: 'neutral',
     icon: 'person',
     title: 'Standing still',
     detail: 'Coaching goes on when you do',
@@ -152,7 +152,7 @@ function findAccuracyBanner({run, lostFeet}: BannerInputs): BannerContent | null
   }
   if (run.sample?.isGpsGap) {
     return {
-      tone: 'quiet',
+      tone: 'neutral',
       icon: 'satellite-dish',
       title: 'No GPS signal',
       detail: 'Your steps measure the distance',
@@ -160,7 +160,7 @@ function findAccuracyBanner({run, lostFeet}: BannerInputs): BannerContent | null
   }
   if (run.type === 'indoor' && !run.isCalibrated && (run.sample?.t ?? 0) < ESTIMATE_DISPLAY_S) {
     return {
-      tone: 'quiet',
+      tone: 'neutral',
       icon: 'gauge-high',
       title: 'Pace is an estimate',
       detail: 'Tap “Match treadmill speed”',
@@ -176,7 +176,7 @@ function createSplitBanner({run, units}: BannerInputs): BannerContent {
       ? ` · Lap ${run.laps.length + 1} at ${formatDuration(getCurrentLapS(run))}`
       : '';
   return {
-    tone: 'quiet',
+    tone: 'neutral',
     icon: 'person-running',
     title: `${SPLIT_NAMES[units]} ${index}`,
     detail: `${formatDistanceWithUnit(remainingM, units, 2)} to go${lapText}`,

@@ -38,7 +38,7 @@ export function NearbyDeviceRow({
         detail={advertisement.name ?? undefined}
         trailing={
           <Row gap={SPACING.sm}>
-            {!isPairing && advertisement.batteryPct !== null && (
+            {!isPairing && (
               <Row gap={SPACING.xs}>
                 <Icon name="battery-three-quarters" size={13} color="textSecondary" />
                 <Text variant="detail">{formatBattery(advertisement.batteryPct)}</Text>

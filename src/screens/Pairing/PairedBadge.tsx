@@ -9,7 +9,7 @@ export function PairedBadge({device: {batteryPct}}: {device: Device}): ReactElem
     <Badge
       tone="good"
       icon={useIsNarrowScreen() ? undefined : 'check'}
-      label={batteryPct === null ? 'Paired' : `Paired · ${formatBattery(batteryPct)}`}
+      label={`Paired · ${formatBattery(batteryPct)}`}
     />
   );
 }

@@ -1,6 +1,7 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {AccountErrorNotice} from '../../components/profile/AccountErrorNotice';
 import {Avatar} from '../../components/profile/Avatar';
 import {Row} from '../../components/Row';
@@ -15,6 +16,13 @@ export function PhotoEditor(): ReactElement {
   const hasPhoto = usePhotoUri() !== null;
   const isOnline = useIsOnline();
   const editPhoto = useEditPhoto();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function removePhoto(): void {
+    setIsConfirming(false);
+    editPhoto.mutate('remove');
+  }
+
   return (
     <>
       <View style={styles.identity}>
@@ -35,7 +43,7 @@ export function PhotoEditor(): ReactElement {
                 label="Remove"
                 variant="link"
                 isDisabled={editPhoto.isPending}
-                onPress={() => editPhoto.mutate('remove')}
+                onPress={() => setIsConfirming(true)}
               />
             )}
           </Row>
@@ -46,6 +54,15 @@ export function PhotoEditor(): ReactElement {
         )}
       </View>
       <AccountErrorNotice error={editPhoto.error} onLeave={editPhoto.reset} />
+      {isConfirming && (
+        <ConfirmSheet
+          title="Remove your photo?"
+          message="It’s deleted from our server, and from every phone you’re signed in on."
+          confirmLabel="Remove photo"
+          onConfirm={removePhoto}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -28,10 +28,7 @@ function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}>
-      <Text
-        maxFontSizeMultiplier={1.1}
-        variant="detailStrong"
-        color={isSelected ? 'onPrimary' : 'primary'}>
+      <Text variant="detailStrong" color={isSelected ? 'onPrimary' : 'primary'}>
         {label}
       </Text>
     </Touchable>

@@ -14,7 +14,7 @@ export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): Reac
   return (
     <TitledCard
       title="Time in zones"
-      trailing={<Text variant="detail">Max {formatNumber(heartRate.maxBpm)} bpm</Text>}>
+      trailing={<Text variant="detail">Peak {formatNumber(heartRate.maxBpm)} bpm</Text>}>
       {heartRate.zones.map(({zone, durationS}) => (
         <Row
           accessible
@@ -29,7 +29,7 @@ export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): Reac
           <View style={styles.bar}>
             <ProgressBar progress={durationS / longestS} color={HEART_RATE_ZONE_COLORS[zone - 1]} />
           </View>
-          <Numeral size={18} align="right" style={styles.duration}>
+          <Numeral size={18} align="right" maxFontSizeMultiplier={1} style={styles.duration}>
             {formatDuration(durationS)}
           </Numeral>
         </Row>
@@ -41,5 +41,5 @@ export function HeartRateZones({heartRate}: {heartRate: HeartRateSummary}): Reac
 const styles = StyleSheet.create({
   name: {width: 72},
   bar: {flex: 1},
-  duration: {minWidth: 76},
+  duration: {minWidth: 58},
 });

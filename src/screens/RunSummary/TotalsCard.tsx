@@ -60,7 +60,7 @@ export function TotalsCard({summary: {run, gpsGapDistanceM}}: {summary: RunSumma
       {gpsGapDistanceM >= MIN_GPS_GAP_DISTANCE_M && (
         <Footnote
           icon="shoe-prints"
-          text={`${formatDistanceWithUnit(gpsGapDistanceM, units, 2)} was estimated from your steps, without GPS.`}
+          text={`${formatDistanceWithUnit(gpsGapDistanceM, units, 2)} was estimated without GPS.`}
         />
       )}
     </Card>

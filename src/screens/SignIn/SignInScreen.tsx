@@ -22,7 +22,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElem
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useIsCompactHeight() || isKeyboardVisible;
   const sendCode = useSendCode();
-  const hasRoomForHints = !isKeyboardVisible && !(isCompact && sendCode.isError);
+  const areHintsVisible = !isKeyboardVisible && !(isCompact && sendCode.isError);
   const isRateLimited = classifyApiError(sendCode.error).kind === 'rateLimited';
 
   function submitEmail(): void {
@@ -74,7 +74,7 @@ export function SignInScreen({navigation}: RootScreenProps<'SignIn'>): ReactElem
               onPress={() => navigation.navigate('VerifyCode', {email: sendCode.variables ?? ''})}
             />
           )}
-          {hasRoomForHints && (
+          {areHintsVisible && (
             <>
               <Text variant="detail" align="center">
                 We email you a {CODE_LENGTH}-digit code. No password needed.

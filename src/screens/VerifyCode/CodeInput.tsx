@@ -41,7 +41,7 @@ export function CodeInput({code, onChange}: CodeInputProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({colors, shadow}) =>
+const useStyles = createThemedStyles(({colors, shadow, isDark}) =>
   StyleSheet.create({
     box: {
       flex: 1,
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({colors, shadow}) =>
       justifyContent: 'center',
       borderRadius: RADIUS.control,
       borderWidth: 2,
-      borderColor: colors.surface,
+      borderColor: isDark ? colors.divider : colors.surface,
       backgroundColor: colors.surface,
       ...shadow,
     },

@@ -27,7 +27,7 @@ interface ChartPlotProps {
   onMoveCursor: (distanceM: number) => void;
 }
 
-function toPercent(fraction: number): DimensionValue {
+function formatPercent(fraction: number): DimensionValue {
   return `${100 * fraction}%`;
 }
 
@@ -65,8 +65,8 @@ export function ChartPlot({
           style={[
             styles.band,
             {
-              top: toPercent(1 - Math.max(...bandFractions)),
-              bottom: toPercent(Math.min(...bandFractions)),
+              top: formatPercent(1 - Math.max(...bandFractions)),
+              bottom: formatPercent(Math.min(...bandFractions)),
             },
           ]}
         />
@@ -74,7 +74,7 @@ export function ChartPlot({
       {model.axis.ticks.map(tick => (
         <View
           key={tick}
-          style={[styles.gridLine, {bottom: toPercent(computeHeightFraction(model, tick))}]}>
+          style={[styles.gridLine, {bottom: formatPercent(computeHeightFraction(model, tick))}]}>
           <Text variant="caption" maxFontSizeMultiplier={1.1} style={styles.valueLabel}>
             {model.formatValue(tick)}
           </Text>
@@ -86,19 +86,19 @@ export function ChartPlot({
           variant="caption"
           align="center"
           maxFontSizeMultiplier={1.1}
-          style={[styles.distanceLabel, {left: toPercent(tick / distanceAxis.max)}]}>
+          style={[styles.distanceLabel, {left: formatPercent(tick / distanceAxis.max)}]}>
           {index === distanceAxis.ticks.length - 1 ? `${tick} ${units}` : tick}
         </Text>
       ))}
       <ChartLine model={model} totalDistanceM={totalDistanceM} />
       {cursor && (
-        <View style={[styles.cursor, {left: toPercent(cursor.distanceM / totalDistanceM)}]}>
+        <View style={[styles.cursor, {left: formatPercent(cursor.distanceM / totalDistanceM)}]}>
           {cursor.value !== null && (
             <View
               style={[
                 styles.dot,
                 {
-                  bottom: toPercent(computeHeightFraction(model, cursor.value)),
+                  bottom: formatPercent(computeHeightFraction(model, cursor.value)),
                   backgroundColor: colors[model.color],
                 },
               ]}
