@@ -31,6 +31,10 @@ test('a finish time stays within 2:30-15:00 per kilometre', () => {
   expect(createDistanceGoal(42_195, 60).targetTimeS).toBe(6330);
 });
 
+test('the slowest finish time for 4.1 km is exactly 15:00 per kilometre', () => {
+  expect(createDistanceGoal(4100, 9999).targetTimeS).toBe(3690);
+});
+
 test('a goal for another distance keeps the pace', () => {
   expect(createGoalAtPace(300, 10_000, 'km').targetTimeS).toBe(3000);
 });

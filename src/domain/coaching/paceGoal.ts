@@ -3,7 +3,7 @@ import type {Units} from '../model/profile';
 import type {PaceGoal} from '../model/run';
 import {convertPaceFromUnits, convertPaceToUnits} from '../units/conversion';
 import {formatDistanceWithUnit} from '../units/format';
-import {RUNNING_PACE_RANGE_S_PER_KM} from '../units/pace';
+import {clampRunningPace, computeFinishTimeRangeS} from '../units/pace';
 
 const TOLERANCE_PCT = 3;
 const DEFAULT_PACE_S_PER_KM = 360;
@@ -27,9 +27,8 @@ export function isDistanceGoal(goal: PaceGoal | null): goal is DistanceGoal {
 
 /** `paceSPerKm` is clamped to 2:30-15:00. */
 export function createPaceGoal(paceSPerKm: number): PaceGoal {
-  const {min, max} = RUNNING_PACE_RANGE_S_PER_KM;
   return {
-    targetPaceS: clampValue(paceSPerKm, min, max),
+    targetPaceS: clampRunningPace(paceSPerKm),
     targetDistanceM: null,
     targetTimeS: null,
     tolerancePct: TOLERANCE_PCT,
@@ -38,13 +37,9 @@ export function createPaceGoal(paceSPerKm: number): PaceGoal {
 
 /** `timeS` is rounded to a second, and clamped to a pace of 2:30-15:00 per kilometre. */
 export function createDistanceGoal(targetDistanceM: number, timeS: number): DistanceGoal {
-  const {min, max} = RUNNING_PACE_RANGE_S_PER_KM;
   const distanceKm = targetDistanceM / 1000;
-  const targetTimeS = clampValue(
-    Math.round(timeS),
-    Math.ceil(min * distanceKm),
-    Math.floor(max * distanceKm),
-  );
+  const {min, max} = computeFinishTimeRangeS(targetDistanceM);
+  const targetTimeS = clampValue(Math.round(timeS), min, max);
   return {...createPaceGoal(targetTimeS / distanceKm), targetDistanceM, targetTimeS};
 }
 

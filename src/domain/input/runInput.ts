@@ -1,4 +1,3 @@
-import {clampValue} from '../arithmetic';
 import type {Units} from '../model/profile';
 import {
   convertMetresToUnits,
@@ -8,7 +7,11 @@ import {
   METRES_PER_UNIT,
 } from '../units/conversion';
 import {formatDuration} from '../units/format';
-import {RUNNING_PACE_RANGE_S_PER_KM} from '../units/pace';
+import {
+  clampRunningPace,
+  computeFinishTimeRangeS,
+  RUNNING_PACE_RANGE_S_PER_KM,
+} from '../units/pace';
 import {isInRange, parseClockTimeS, parseDecimal, type Range} from './numbers';
 import {acceptValue, type ParseResult, rejectInput} from './parseResult';
 
@@ -49,8 +52,7 @@ export function parsePaceSPerKm(text: string, units: Units): ParseResult<number>
       `Enter minutes and seconds from ${formatDuration(range.min)} to ${formatDuration(range.max)} /${units}, like 5:30.`,
     );
   }
-  const {min, max} = RUNNING_PACE_RANGE_S_PER_KM;
-  return acceptValue(clampValue(convertPaceFromUnits(paceS, units), min, max));
+  return acceptValue(clampRunningPace(convertPaceFromUnits(paceS, units)));
 }
 
 /**
@@ -59,10 +61,7 @@ export function parsePaceSPerKm(text: string, units: Units): ParseResult<number>
  * times and the range spans 6 times, so at most one fits.
  */
 export function parseFinishTimeS(text: string, distanceM: number): ParseResult<number> {
-  const range = {
-    min: Math.ceil((RUNNING_PACE_RANGE_S_PER_KM.min * distanceM) / 1000),
-    max: Math.floor((RUNNING_PACE_RANGE_S_PER_KM.max * distanceM) / 1000),
-  };
+  const range = computeFinishTimeRangeS(distanceM);
   const timeS = parseClockTimeS(text);
   const matchingTimeS =
     timeS === null ? undefined : [timeS, 60 * timeS].find(value => isInRange(value, range));

@@ -1,4 +1,3 @@
-import {clampValue} from '../arithmetic';
 import {filterLastDays} from '../calendar/localDate';
 import type {FormTargets} from '../model/run';
 import {
@@ -13,7 +12,7 @@ import {
 } from '../technique/expectedForm';
 import {rateMetric} from '../technique/ratings';
 import {addWeightedValue, createWeightedSum, getWeightedMean} from '../technique/totals';
-import {computePaceSPerKm, isRunningPace, RUNNING_PACE_RANGE_S_PER_KM} from '../units/pace';
+import {clampRunningPace, computePaceSPerKm, isRunningPace} from '../units/pace';
 import {filterRecentRuns, type TrainingHistory, type TrainingRun} from './trainingHistory';
 import {CHRONIC_WINDOW_DAYS} from './trainingLoad';
 
@@ -57,8 +56,7 @@ export function computePaceSuggestion(
   const cadenceRating = rateMetric('cadence', computeTechniqueAverages(recentRuns, heightCm));
   const isEasedForCadence = cadenceRating !== null && cadenceRating !== 'good';
   const paceSPerKm = best.paceSPerKm * (isEasedForCadence ? LOW_CADENCE_PACE_FACTOR : 1);
-  const {min, max} = RUNNING_PACE_RANGE_S_PER_KM;
-  return {paceSPerKm: clampValue(paceSPerKm, min, max), sourceRun: best.run, isEasedForCadence};
+  return {paceSPerKm: clampRunningPace(paceSPerKm), sourceRun: best.run, isEasedForCadence};
 }
 
 /**

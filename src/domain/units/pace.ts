@@ -1,3 +1,5 @@
+import {clampValue} from '../arithmetic';
+
 /** The paces that count as running: 2:30-15:00 per kilometre. */
 export const RUNNING_PACE_RANGE_S_PER_KM = {min: 150, max: 900} as const;
 
@@ -20,4 +22,16 @@ export function isRunningPace(paceSPerKm: number | null): paceSPerKm is number {
     paceSPerKm >= RUNNING_PACE_RANGE_S_PER_KM.min &&
     paceSPerKm <= RUNNING_PACE_RANGE_S_PER_KM.max
   );
+}
+
+export function clampRunningPace(paceSPerKm: number): number {
+  return clampValue(paceSPerKm, RUNNING_PACE_RANGE_S_PER_KM.min, RUNNING_PACE_RANGE_S_PER_KM.max);
+}
+
+/** Returns the whole seconds in which `distanceM` has a running pace. */
+export function computeFinishTimeRangeS(distanceM: number): {min: number; max: number} {
+  return {
+    min: Math.ceil((RUNNING_PACE_RANGE_S_PER_KM.min * distanceM) / 1000),
+    max: Math.floor((RUNNING_PACE_RANGE_S_PER_KM.max * distanceM) / 1000),
+  };
 }
