@@ -5,7 +5,7 @@ import {
 } from '../../src/domain/coaching/runCoach';
 import type {Cue, CueType} from '../../src/domain/model/cue';
 import type {FootSample, FootStrike, Sample} from '../../src/domain/model/sample';
-import {computeStepLengthCm} from '../../src/domain/technique/expectedForm';
+import {computeStepLengthCm} from '../../src/domain/gait/cadence';
 import {CADENCE_SPM, NO_READINGS} from './steadySamples';
 
 export function createFootSample(strike: FootStrike, meanPronationDeg = 5): FootSample {

@@ -74,7 +74,7 @@ export class ScriptedRun {
   }
 
   /** Records `durationS` of movement, and returns the distance that it added. */
-  move(durationS: number, overrides: Partial<Movement> = {}): number {
+  recordMovement(durationS: number, overrides: Partial<Movement> = {}): number {
     const movement = {...STEADY_RUNNING, ...overrides};
     const startM = this.samples.at(-1)?.distanceM ?? 0;
     for (let second = 0; second < durationS; second++) {
@@ -92,7 +92,7 @@ export class ScriptedRun {
   }
 
   /** Pauses, and resumes `distanceM` further on. */
-  pause(distanceM: number): void {
+  pauseAndResume(distanceM: number): void {
     this.northM += distanceM;
     this.tracker.restartAfterPause();
   }
@@ -131,7 +131,18 @@ export class ScriptedRun {
 /** Returns a new runner's outdoor run, `durationS` after its start. */
 export function runOutdoors(durationS: number, overrides: Partial<Movement> = {}): ScriptedRun {
   const run = new ScriptedRun();
-  run.move(durationS, overrides);
+  run.recordMovement(durationS, overrides);
+  return run;
+}
+
+/** Returns an indoor run, `durationS` after its start. */
+export function runIndoors(
+  durationS: number,
+  overrides: Partial<Movement> = {},
+  options: Partial<MotionTrackerOptions> = {},
+): ScriptedRun {
+  const run = new ScriptedRun({runType: 'indoor', ...options});
+  run.recordMovement(durationS, overrides);
   return run;
 }
 

@@ -1,5 +1,5 @@
 import type {Sample} from '../../src/domain/model/sample';
-import {computeStepLengthCm} from '../../src/domain/technique/expectedForm';
+import {computeStepLengthCm} from '../../src/domain/gait/cadence';
 
 /** `speedMps` 0 is standing. The other fields override the defaults in each sample. */
 type SteadySegment = {durationS: number; speedMps: number} & Partial<Sample>;

@@ -3,7 +3,7 @@ import {
   computeTechniqueAverages,
   type TechniqueAverages,
 } from '../../src/domain/technique/averages';
-import {computeStepLengthCm} from '../../src/domain/technique/expectedForm';
+import {computeStepLengthCm} from '../../src/domain/gait/cadence';
 import type {FootTotals} from '../../src/domain/technique/totals';
 import type {TrainingHistory, TrainingRun} from '../../src/domain/training/trainingHistory';
 

@@ -1,6 +1,7 @@
 import {
   computeErrorPct,
   NO_GPS,
+  runIndoors,
   runOutdoors,
   ScriptedRun,
   STANDING,
@@ -11,87 +12,84 @@ import {calibrationEvidenceSchema} from './evidence';
 
 const UNCALIBRATED = computeCalibration([]);
 
-function runIndoors(durationS, options = {}) {
-  const run = new ScriptedRun({runType: 'indoor', ...options});
-  run.move(durationS);
-  return run;
-}
-
-function toCalibrationRun(run, typedM = null) {
+function createCalibrationRun(run, typedM = null) {
   const correctionRatio = typedM === null ? null : typedM / run.lastSample.distanceM;
   return {evidence: run.tracker.getEvidence(), correctionRatio};
 }
 
 /** Returns the error of the next indoor run, with the same steps, against `expectedMps`. */
 function computeNextRunErrorPct(calibrationRuns, expectedMps, options = {}) {
-  const run = runIndoors(10, {calibration: computeCalibration(calibrationRuns), ...options});
+  const run = runIndoors(10, {}, {calibration: computeCalibration(calibrationRuns), ...options});
   return computeErrorPct(run.lastSample.distanceM, 10 * expectedMps);
 }
 
 describe('a treadmill correction', () => {
   test('it calibrates the next run', () => {
-    expect(computeNextRunErrorPct([toCalibrationRun(runIndoors(600), 2100)], 3.5)).toBeLessThan(
+    expect(computeNextRunErrorPct([createCalibrationRun(runIndoors(600), 2100)], 3.5)).toBeLessThan(
       0.2,
     );
   });
 
   test('the newest one counts most', () => {
-    const runs = [2100, 1900].map(typedM => toCalibrationRun(runIndoors(600), typedM));
+    const runs = [2100, 1900].map(typedM => createCalibrationRun(runIndoors(600), typedM));
     expect(computeNextRunErrorPct(runs, 3.5)).toBeLessThan(1);
   });
 
   test('correcting an already calibrated run does not compound', () => {
-    const first = toCalibrationRun(runIndoors(600), 2100);
-    const second = toCalibrationRun(
-      runIndoors(600, {calibration: computeCalibration([first])}),
+    const first = createCalibrationRun(runIndoors(600), 2100);
+    const second = createCalibrationRun(
+      runIndoors(600, {}, {calibration: computeCalibration([first])}),
       2100,
     );
     expect(computeNextRunErrorPct([second, first], 3.5)).toBeLessThan(0.1);
   });
 
-  test.each([null, 0.66, 1.51, NaN])('a ratio of %s teaches nothing', correctionRatio => {
-    const evidence = runIndoors(600).tracker.getEvidence();
-    expect(computeCalibration([{evidence, correctionRatio}])).toEqual(UNCALIBRATED);
-  });
+  test.each([null, 0.66, 1.51, NaN])(
+    'a ratio of %s leaves the calibration empty',
+    correctionRatio => {
+      const evidence = runIndoors(600).tracker.getEvidence();
+      expect(computeCalibration([{evidence, correctionRatio}])).toEqual(UNCALIBRATED);
+    },
+  );
 
   test('distance missed with both insoles lost barely changes a good calibration', () => {
-    const first = toCalibrationRun(runIndoors(600), 1800);
-    const run = runIndoors(500, {calibration: computeCalibration([first])});
+    const first = createCalibrationRun(runIndoors(600), 1800);
+    const run = runIndoors(500, {}, {calibration: computeCalibration([first])});
     run.disconnectInsoles();
-    run.move(100, {cadenceSpm: 0});
-    expect(computeNextRunErrorPct([toCalibrationRun(run, 1800), first], 3)).toBeLessThan(0.5);
+    run.recordMovement(100, {cadenceSpm: 0});
+    expect(computeNextRunErrorPct([createCalibrationRun(run, 1800), first], 3)).toBeLessThan(0.5);
   });
 
   test("a change of the profile's height leaves a calibrated speed unchanged", () => {
-    const runs = [toCalibrationRun(runIndoors(600, {heightCm: 157}), 1800)];
+    const runs = [createCalibrationRun(runIndoors(600, {}, {heightCm: 157}), 1800)];
     expect(computeNextRunErrorPct(runs, 3, {heightCm: 185})).toBeLessThan(0.2);
   });
 
-  test('corrections at two speeds teach both', () => {
+  test('corrections at two speeds calibrate both', () => {
     const fastSteps = {contactMs: 200, cadenceSpm: 182};
     const fastRun = new ScriptedRun({runType: 'indoor'});
-    fastRun.move(600, fastSteps);
-    const pair = [toCalibrationRun(fastRun, 2900), toCalibrationRun(runIndoors(600), 1800)];
+    fastRun.recordMovement(600, fastSteps);
+    const pair = [createCalibrationRun(fastRun, 2900), createCalibrationRun(runIndoors(600), 1800)];
     expect(computeNextRunErrorPct([...pair, ...pair], 3)).toBeLessThan(1.5);
   });
 });
 
 describe('an outdoor run', () => {
   function recordOutdoorRun(movement) {
-    return toCalibrationRun(runOutdoors(600, movement));
+    return createCalibrationRun(runOutdoors(600, movement));
   }
 
   test('it calibrates the next indoor run', () => {
     expect(computeNextRunErrorPct([recordOutdoorRun({speedMps: 3.5})], 3.5)).toBeLessThan(0.3);
   });
 
-  test('without GPS it teaches nothing', () => {
+  test('without GPS it leaves the calibration empty', () => {
     expect(computeCalibration([recordOutdoorRun(NO_GPS)])).toEqual(UNCALIBRATED);
   });
 
   test('a walk does not calibrate running', () => {
     const calibration = computeCalibration([recordOutdoorRun(WALKING)]);
-    expect(runIndoors(10, {calibration}).tracker.isCalibrated()).toBe(false);
+    expect(runIndoors(10, {}, {calibration}).tracker.isCalibrated()).toBe(false);
   });
 
   test("a calibrated runner's scale is established from the start", () => {
@@ -110,7 +108,7 @@ describe('matching the treadmill speed', () => {
     const run = runIndoors(20);
     for (const speedMps of speedsMps) {
       run.tracker.matchTreadmillSpeed(speedMps);
-      run.move(1);
+      run.recordMovement(1);
     }
     return run;
   }
@@ -137,12 +135,12 @@ describe('matching the treadmill speed', () => {
   });
 
   test('it calibrates the next run', () => {
-    expect(computeNextRunErrorPct([toCalibrationRun(matchSpeeds(5, 4))], 4)).toBeLessThan(0.2);
+    expect(computeNextRunErrorPct([createCalibrationRun(matchSpeeds(5, 4))], 4)).toBeLessThan(0.2);
   });
 
   test('a recovered run keeps the match and its totals', () => {
     const {tracker, lastSample} = matchSpeeds(4);
-    const run = runIndoors(10, {resumeFrom: {...lastSample, evidence: tracker.getEvidence()}});
+    const run = runIndoors(10, {}, {resumeFrom: {...lastSample, evidence: tracker.getEvidence()}});
     expect(run.lastSample).toMatchObject({
       t: 31,
       movingS: 31,
@@ -156,7 +154,7 @@ describe('matching the treadmill speed', () => {
 
   test('it is refused while standing', () => {
     const run = runIndoors(20);
-    run.move(5, STANDING);
+    run.recordMovement(5, STANDING);
     expect(run.tracker.matchTreadmillSpeed(3)).toBe(false);
   });
 });

@@ -11,13 +11,13 @@ const WANDER_LAG_S = 6;
 const ONE_AXIS_MEDIAN = 0.455;
 const TWO_AXIS_MEDIAN = 1.386;
 
-/** Assumed until it is measured: a mediocre signal. */
+/** The prior, until `MIN_READING_COUNT` readings exist: moderate noise. */
 const DEFAULT_DIFFUSION_M2_PER_S = 1;
 /** Keeps the filter's variances positive on a noise-free track. */
 const MIN_DIFFUSION_M2_PER_S = 1e-6;
 /**
- * The longest correlation time that each measure is trusted with, whatever accuracy the phone
- * reports. Wander gets less, because part of it is the runner's own change of speed.
+ * The longest correlation time assumed for each measure, whatever accuracy the phone reports.
+ * The limit for wander is lower, because part of it is the runner's own change of speed.
  */
 const MAX_JITTER_CORRELATION_S = 60;
 const MAX_WANDER_CORRELATION_S = 15;

@@ -34,8 +34,8 @@ export class GpsOdometer {
     this.track = track;
   }
 
-  /** Steps end a vehicle ride, and a movement after them has to prove itself again. */
-  reset(): void {
+  /** Steps end a vehicle ride, and a later movement must be sustained before it counts. */
+  resetMotion(): void {
     this.isMoving = false;
     this.vehicleUntilMs = 0;
   }

@@ -34,14 +34,14 @@ export class GpsTrack {
   addFix(fix: LocationFix, arrivalMs: number): void {
     const point = {lat: fix.lat, lon: fix.lon, timeMs: arrivalMs - Math.max(0, fix.ageMs)};
     const isNewest = point.timeMs > (this.points.at(-1)?.timeMs ?? -Infinity);
-    if (isFixUsable(fix) && isNewest && this.filterJump(point)) {
+    if (isFixUsable(fix) && isNewest && this.acceptPoint(point)) {
       this.lastUsable = {fix, arrivalMs};
       this.appendPoint(point, fix.accM ?? Infinity);
     }
   }
 
-  /** Forgets the positions, so that no chord joins them to later ones. */
-  restart(): void {
+  /** Clears the positions, so that no chord joins them to later ones. */
+  clearPoints(): void {
     this.points = [];
     this.continuousPoints = [];
     this.jump = null;
@@ -66,7 +66,7 @@ export class GpsTrack {
   }
 
   /** Returns false for a point that jumps away from the track, or that stays where it jumped. */
-  private filterJump(point: TrackPoint): boolean {
+  private acceptPoint(point: TrackPoint): boolean {
     const lastPoint = this.points.at(-1);
     const {jump} = this;
     const jumpChord = jump && computeChord(jump.lastPoint, point);
@@ -78,7 +78,7 @@ export class GpsTrack {
     const startMs = jump?.startMs ?? point.timeMs;
     if (jumpChord && point.timeMs - startMs >= MAX_JUMP_DURATION_MS) {
       this.speedMps = jumpChord.lengthM / Math.max(1, jumpChord.durationS);
-      this.restart();
+      this.clearPoints();
       return true;
     }
     this.jump = {startMs, lastPoint: point};

@@ -42,27 +42,29 @@ describe('exact GPS', () => {
   });
 
   test('the distance follows a change of speed that the steps do not show', () => {
-    expect(computeErrorPct(runOutdoors(120).move(30, {speedMps: 3.6}), 108)).toBeLessThan(1);
+    expect(computeErrorPct(runOutdoors(120).recordMovement(30, {speedMps: 3.6}), 108)).toBeLessThan(
+      1,
+    );
   });
 
   test('1,000 m, a pause of 200 m and 1,000 m give 2,000 m', () => {
     const run = runOutdoors(300, {speedMps: 10 / 3});
-    run.pause(200);
-    run.move(300, {speedMps: 10 / 3});
+    run.pauseAndResume(200);
+    run.recordMovement(300, {speedMps: 10 / 3});
     expect(run.lastSample).toMatchObject({distanceM: expect.closeTo(2000, 0), movingS: 600});
   });
 
   test('running, walking and standing add up', () => {
     const run = runOutdoors(100, {speedMps: 3.5});
-    run.move(100, WALKING);
-    run.move(30, STANDING);
-    run.move(100, {speedMps: 3.5});
+    run.recordMovement(100, WALKING);
+    run.recordMovement(30, STANDING);
+    run.recordMovement(100, {speedMps: 3.5});
     expect(computeErrorPct(run.lastSample.distanceM, 840)).toBeLessThan(0.5);
   });
 
   test.each([100, 101])('a turnaround at %d s loses no distance', durationS => {
     const run = runOutdoors(durationS);
-    run.move(200 - durationS, {speedMps: -3});
+    run.recordMovement(200 - durationS, {speedMps: -3});
     expect(run.lastSample.distanceM).toBeCloseTo(600, 0);
   });
 
@@ -103,7 +105,7 @@ describe('bad fixes', () => {
 
   test('a rejected fix is not stored', () => {
     const run = runOutdoors(60);
-    run.move(1, {transformFix: fix => offsetFix(fix, 0, 40)});
+    run.recordMovement(1, {transformFix: fix => offsetFix(fix, 0, 40)});
     expect(run.lastSample).toMatchObject({lat: null, lon: null, accM: null});
   });
 });
@@ -113,7 +115,7 @@ describe('an outage', () => {
 
   test('170 steps of 110 cm add 187 m', () => {
     const run = runOutdoors(120, STEPS_OF_110_CM);
-    expect(run.move(60, {...STEPS_OF_110_CM, ...NO_GPS})).toBeCloseTo(187, 0);
+    expect(run.recordMovement(60, {...STEPS_OF_110_CM, ...NO_GPS})).toBeCloseTo(187, 0);
   });
 
   test.each([
@@ -122,9 +124,9 @@ describe('an outage', () => {
   ])('the gap counts once when GPS returns: %s', (_, direction) => {
     const onward = {speedMps: direction * STEPS_OF_110_CM.speedMps};
     const run = runOutdoors(120, STEPS_OF_110_CM);
-    run.move(30, {...STEPS_OF_110_CM, ...NO_GPS});
-    run.move(30, {...onward, ...NO_GPS});
-    run.move(60, onward);
+    run.recordMovement(30, {...STEPS_OF_110_CM, ...NO_GPS});
+    run.recordMovement(30, {...onward, ...NO_GPS});
+    run.recordMovement(60, onward);
     expect(run.lastSample.distanceM).toBeCloseTo(4 * 187, 0);
   });
 
@@ -140,8 +142,8 @@ describe('an outage', () => {
 
   test('samples are flagged from 5 s after the last fix until the next', () => {
     const run = runOutdoors(10);
-    run.move(7, NO_GPS);
-    run.move(5);
+    run.recordMovement(7, NO_GPS);
+    run.recordMovement(5);
     expect(run.samples.filter(sample => sample.isGpsGap).map(({t}) => t)).toEqual([15, 16, 17]);
   });
 });
@@ -155,7 +157,9 @@ describe.each([1, 2, 3])('noisy GPS, seed %d', seed => {
   test('the 30 s pace settles within 3%', () => {
     const movement = {speedMps: 3.6, ...createNoisyGps(seed)};
     const run = runOutdoors(300, movement);
-    const errorsPct = Array.from({length: 20}, () => computeErrorPct(run.move(30, movement), 108));
+    const errorsPct = Array.from({length: 20}, () =>
+      computeErrorPct(run.recordMovement(30, movement), 108),
+    );
     expect(Math.max(...errorsPct)).toBeLessThan(3);
   });
 
@@ -171,7 +175,7 @@ describe.each([1, 2, 3])('noisy GPS, seed %d', seed => {
   test('drift adds nothing while standing', () => {
     const noisyGps = createNoisyGps(seed);
     const run = runOutdoors(60, noisyGps);
-    run.move(1, {...STANDING, ...noisyGps});
-    expect(run.move(300, {...STANDING, ...noisyGps})).toBe(0);
+    run.recordMovement(1, {...STANDING, ...noisyGps});
+    expect(run.recordMovement(300, {...STANDING, ...noisyGps})).toBe(0);
   });
 });

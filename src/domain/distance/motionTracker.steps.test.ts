@@ -1,13 +1,7 @@
 import {Random} from '../../../dev/simulator/random';
-import {computeErrorPct, ScriptedRun, STANDING, WALKING} from '../../../dev/testing/scriptedRun';
+import {computeErrorPct, runIndoors, STANDING, WALKING} from '../../../dev/testing/scriptedRun';
 
 const RIGHT_FOOT_ONLY = {getArrivalMs: (stepMs, foot) => (foot === 'right' ? stepMs : null)};
-
-function runIndoors(durationS, movement = {}) {
-  const run = new ScriptedRun({runType: 'indoor'});
-  run.move(durationS, movement);
-  return run;
-}
 
 function computePaceSpreadPct(samples) {
   const paces = samples.map(sample => sample.paceSPerKm);
@@ -36,7 +30,7 @@ describe('steady steps', () => {
   test('a runner who speeds up from 6:00 to 4:00 is shown about 4:00', () => {
     const run = runIndoors(20, {cadenceSpm: 163, contactMs: 262});
     run.tracker.matchTreadmillSpeed(1000 / 360);
-    run.move(20, {cadenceSpm: 180, contactMs: 208});
+    run.recordMovement(20, {cadenceSpm: 180, contactMs: 208});
     expect(computeErrorPct(run.lastSample.paceSPerKm, 240)).toBeLessThan(3);
   });
 
@@ -64,7 +58,7 @@ describe('Bluetooth faults', () => {
 
   test('frames held back for 5 s lose no distance', () => {
     const run = runIndoors(20);
-    run.move(20, {getArrivalMs: stepMs => Math.max(stepMs, 25_000)});
+    run.recordMovement(20, {getArrivalMs: stepMs => Math.max(stepMs, 25_000)});
     expect(run.lastSample.distanceM).toBeCloseTo(runIndoors(40).lastSample.distanceM, 1);
   });
 });
@@ -72,7 +66,7 @@ describe('Bluetooth faults', () => {
 describe('standing', () => {
   test('after 3 s without a step there is no pace and no gait metric', () => {
     const run = runIndoors(20);
-    run.move(3, STANDING);
+    run.recordMovement(3, STANDING);
     expect(run.lastSample).toMatchObject({
       paceSPerKm: null,
       cadenceSpm: null,
@@ -83,15 +77,15 @@ describe('standing', () => {
 
   test('a stop is not moving time', () => {
     const run = runIndoors(60);
-    run.move(30, STANDING);
-    run.move(60);
+    run.recordMovement(30, STANDING);
+    run.recordMovement(60);
     expect(run.lastSample.movingS).toBeCloseTo(120, 0);
   });
 
   test('the pace right after a stop is the running pace', () => {
     const run = runIndoors(60);
-    run.move(5, STANDING);
-    run.move(2);
+    run.recordMovement(5, STANDING);
+    run.recordMovement(2);
     expect(run.lastSample.paceSPerKm).toBeCloseTo(run.samples[30].paceSPerKm, 0);
   });
 });
@@ -101,7 +95,7 @@ describe('lost insoles', () => {
     const contactMs = {left: 260, right: 240};
     const run = runIndoors(60, {contactMs});
     run.tracker.setInsoleConnected('left', false);
-    run.move(durationS, {contactMs, ...RIGHT_FOOT_ONLY});
+    run.recordMovement(durationS, {contactMs, ...RIGHT_FOOT_ONLY});
     return run;
   }
 
@@ -120,6 +114,6 @@ describe('lost insoles', () => {
   test('with both lost, an indoor run adds at most the step in progress', () => {
     const run = runIndoors(60);
     run.disconnectInsoles();
-    expect(run.move(60, {cadenceSpm: 0})).toBeLessThan(2);
+    expect(run.recordMovement(60, {cadenceSpm: 0})).toBeLessThan(2);
   });
 });

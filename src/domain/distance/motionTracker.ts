@@ -1,3 +1,4 @@
+import {computeStepLengthCm} from '../gait/cadence';
 import {GaitWindow} from '../gait/gaitWindow';
 import {StepDecoder} from '../gait/stepDecoder';
 import {FEET, type Foot} from '../model/device';
@@ -80,7 +81,7 @@ export class MotionTracker {
       this.decoders[foot].resetClock();
       this.gaitWindow.clearFoot(foot);
     }
-    this.track.restart();
+    this.track.clearPoints();
     this.totals.restartPaceWindow();
   }
 
@@ -101,6 +102,7 @@ export class MotionTracker {
     const windowPaceSPerKm = this.totals.closeSecond();
     const paceSPerKm = this.source === null ? null : windowPaceSPerKm;
     const gaitMetrics = this.gaitWindow.closeSecond(t);
+    const {cadenceSpm} = gaitMetrics;
     const position = this.track.getPosition(nowMs);
     this.gpsGapS = position.isGpsGap ? this.gpsGapS + 1 : 0;
     return {
@@ -110,7 +112,10 @@ export class MotionTracker {
       distanceM: this.totals.distanceM,
       movingS: this.totals.movingS,
       paceSPerKm,
-      stepLengthCm: computeStepLengthCm(paceSPerKm, gaitMetrics.cadenceSpm),
+      stepLengthCm:
+        paceSPerKm === null || cadenceSpm === null
+          ? null
+          : computeStepLengthCm(1000 / paceSPerKm, cadenceSpm),
       ...gaitMetrics,
     };
   }
@@ -144,7 +149,7 @@ export class MotionTracker {
         ? this.fusion.addOutdoorSteps(reading, durationS, endMs === nowMs ? nowMs : null)
         : this.fusion.addIndoorSteps(reading, durationS),
     );
-    this.gpsOdometer.reset();
+    this.gpsOdometer.resetMotion();
     if (hasInsole) {
       return 'steps';
     }
@@ -162,12 +167,4 @@ export class MotionTracker {
     this.totals.addMovement(motion.startMs, nowMs, durationS => motion.speedMps * durationS);
     return 'gps';
   }
-}
-
-function computeStepLengthCm(paceSPerKm: number | null, cadenceSpm: number | null): number | null {
-  if (paceSPerKm === null || cadenceSpm === null) {
-    return null;
-  }
-  const stepsPerKm = (paceSPerKm * cadenceSpm) / 60;
-  return 100_000 / stepsPerKm;
 }

@@ -28,7 +28,7 @@ export class PathMeter {
     this.track = track;
   }
 
-  restart(): void {
+  discardPath(): void {
     this.start = null;
   }
 

@@ -98,7 +98,7 @@ export class StepFusion {
 
   /** Call for each second without steps. */
   interruptSteps(): void {
-    this.pathMeter.restart();
+    this.pathMeter.discardPath();
     this.recentIntervals = [];
   }
 

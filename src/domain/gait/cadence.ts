@@ -11,6 +11,10 @@ export function convertStrideToCadenceSpm(strideMs: number): number {
   return (STEPS_PER_STRIDE * 60_000) / strideMs;
 }
 
+export function computeStepLengthCm(speedMps: number, cadenceSpm: number): number {
+  return (100 * 60 * speedMps) / cadenceSpm;
+}
+
 /** Returns null when no step in `steps` has a stride time. One foot's steps are enough. */
 export function computeCadenceSpm(steps: readonly Step[]): number | null {
   const strideMs = computeMean(steps.map(step => step.strideMs).filter(value => value !== null));

@@ -1,3 +1,4 @@
+import {computeStepLengthCm} from '../gait/cadence';
 import {isBelowLimit} from './limits';
 import {CADENCE_LIMITS_SPM} from './ratings';
 
@@ -7,10 +8,6 @@ const LOW_CADENCE_TARGET_FACTOR = 1.05;
 /** A fit to laboratory runners: cadence rises 10 spm per m/s, and falls with height. */
 export function computeExpectedCadenceSpm(speedMps: number, heightCm: number): number {
   return (138 + 10 * speedMps) * Math.sqrt(REFERENCE_HEIGHT_CM / heightCm);
-}
-
-export function computeStepLengthCm(speedMps: number, cadenceSpm: number): number {
-  return (100 * 60 * speedMps) / cadenceSpm;
 }
 
 export function computeExpectedStepLengthCm(speedMps: number, heightCm: number): number {

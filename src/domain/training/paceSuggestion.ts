@@ -1,15 +1,12 @@
 import {filterLastDays} from '../calendar/localDate';
+import {computeStepLengthCm} from '../gait/cadence';
 import type {FormTargets} from '../model/run';
 import {
   computeRunningStride,
   computeTechniqueAverages,
   type TechniqueRun,
 } from '../technique/averages';
-import {
-  computeCadenceTargetSpm,
-  computeExpectedCadenceSpm,
-  computeStepLengthCm,
-} from '../technique/expectedForm';
+import {computeCadenceTargetSpm, computeExpectedCadenceSpm} from '../technique/expectedForm';
 import {rateMetric} from '../technique/ratings';
 import {addWeightedValue, createWeightedSum, getWeightedMean} from '../technique/totals';
 import {clampRunningPace, computePaceSPerKm, isRunningPace} from '../units/pace';
