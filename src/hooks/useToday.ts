@@ -1,4 +1,4 @@
-import {getLocalDate} from '../domain/calendar/localDate';
+import {getLocalDate, getYear} from '../domain/calendar/localDate';
 import {useLocalTime} from './useLocalTime';
 
 /** Returns the local date as YYYY-MM-DD, and follows midnight and a change of time zone. */
@@ -7,5 +7,5 @@ export function useToday(): string {
 }
 
 export function useCurrentYear(): number {
-  return Number(useToday().slice(0, 4));
+  return getYear(useToday());
 }

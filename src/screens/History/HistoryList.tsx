@@ -10,6 +10,7 @@ import {
   DAYS_PER_WEEK,
   formatLocalDate,
   getWeekStart,
+  getYear,
 } from '../../domain/calendar/localDate';
 import {formatDistanceWithUnit} from '../../domain/units/format';
 import {useToday} from '../../hooks/useToday';
@@ -33,7 +34,7 @@ function formatWeek(weekStart: string, today: string): string {
     return 'Last week';
   }
   const weekEnd = addDays(weekStart, DAYS_PER_WEEK - 1);
-  const isThisYear = weekEnd.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(weekEnd) === getYear(today);
   return `${formatLocalDate(weekStart, 'd MMM')} – ${formatLocalDate(weekEnd, isThisYear ? 'd MMM' : 'd MMM yyyy')}`;
 }
 

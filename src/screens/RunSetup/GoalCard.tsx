@@ -101,7 +101,7 @@ export function GoalCard({goal, formTargets, suggestion, onChange}: GoalCardProp
         {suggestion === null && (
           <Row style={styles.suggestion}>
             <Text variant="caption" align="center" style={styles.source}>
-              {`No suggestion yet. It needs a run of over ${formatDistanceWithUnit(MIN_SOURCE_DISTANCE_M, units)} from the last 4\u00A0weeks.`}
+              {`No suggestion yet. It needs a run of over ${formatDistanceWithUnit(MIN_SOURCE_DISTANCE_M, units, 2)} from the last 4\u00A0weeks.`}
             </Text>
           </Row>
         )}

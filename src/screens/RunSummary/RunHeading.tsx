@@ -4,11 +4,11 @@ import {Icon} from '../../components/Icon';
 import {InputSheet} from '../../components/InputSheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatLocalDate, formatLocalTime} from '../../domain/calendar/localDate';
+import {formatLocalDate, formatLocalTime, getYear} from '../../domain/calendar/localDate';
 import {acceptValue} from '../../domain/input/parseResult';
 import type {Run} from '../../domain/model/run';
 import {useUpdateTitle} from '../../hooks/runs';
-import {useToday} from '../../hooks/useToday';
+import {useCurrentYear} from '../../hooks/useToday';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme';
 
 const MAX_TITLE_LENGTH = 120;
@@ -17,7 +17,7 @@ const LONG_TITLE_LENGTH = 28;
 export function RunHeading({run}: {run: Run}): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const updateTitle = useUpdateTitle(run.id);
-  const isThisYear = useToday().slice(0, 4) === run.localDate.slice(0, 4);
+  const isThisYear = useCurrentYear() === getYear(run.localDate);
   const date = formatLocalDate(run.localDate, isThisYear ? 'EEEE d MMMM' : 'EEE d MMMM yyyy');
   return (
     <View>
