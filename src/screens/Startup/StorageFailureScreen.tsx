@@ -21,7 +21,7 @@ const MESSAGES: Record<StorageFailure, {title: string; message: string}> = {
     message:
       'They were saved by a later version, so we’ve left them exactly as they were. Update Instep to open them.',
   },
-  deletionFailed: {
+  cleanupFailed: {
     title: 'We couldn’t finish that',
     message:
       'Some of your data may still be on this phone. Reopen it, then try again from Settings.',

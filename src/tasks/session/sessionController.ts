@@ -7,7 +7,7 @@ import {openAccount, type Account, type AccountIdentity} from '../account/openAc
 import {ListenerSet} from '../listenerSet';
 import {CredentialStore} from './credentialStore';
 
-export type StorageFailure = DatabaseOpenFailure | 'deletionFailed';
+export type StorageFailure = DatabaseOpenFailure | 'cleanupFailed';
 
 export interface ReadySession {
   status: 'ready';
@@ -111,7 +111,7 @@ export class SessionController {
     try {
       await this.getAccount()?.deleteAllData();
     } catch (error) {
-      this.showStorageFailure(error, 'deletionFailed');
+      this.showStorageFailure(error, 'cleanupFailed');
       return;
     }
     await this.restoreSession();
@@ -161,7 +161,7 @@ export class SessionController {
       await this.credentials.clearCredentials();
       this.setState({status: 'signedOut'});
     } catch (error) {
-      this.showStorageFailure(error, 'deletionFailed');
+      this.showStorageFailure(error, 'cleanupFailed');
     }
     await this.registerPush();
   }
