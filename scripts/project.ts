@@ -1,7 +1,8 @@
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';
 
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
+/** npm runs every script there. `__dirname` would differ inside the bundled benchmark. */
+export const PROJECT_DIRECTORY = process.cwd();
 export const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build');
 
 export const PLATFORMS = ['android', 'ios'] as const;
