@@ -26,8 +26,8 @@ const CONTACT_SLOPE_SIGMA = 0.2;
 const CADENCE_SLOPE_SIGMA = 0.3;
 /** Shoes and form change between runs, so the newest run counts most. */
 const RUN_TO_RUN_SIGMA = 0.02;
-/** Fatigue: 2% in an hour. */
-const SCALE_DRIFT_PER_ROOT_S = 0.0003;
+/** Fatigue and lasting changes of surface: about 4% in an hour. */
+const SCALE_DRIFT_PER_ROOT_S = 0.0007;
 const TERRAIN_SIGMA = 0.015;
 const TERRAIN_CORRELATION_TIME_S = 100;
 /** Where the terrain already has an effect, as on hills, a larger one is likely to follow. */
@@ -45,10 +45,10 @@ const SCALE_RANGE = {min: 0.2, max: 5};
 
 // A correction to the distance distorts the pace, so noise makes it smaller and slower.
 /** A pending distance within this many sigmas of the GPS error is left alone. */
-const CORRECTION_DEADBAND_SIGMA_COUNT = 2;
-/** At a GPS diffusion of 1 m²/s, a correction takes 200 s and changes the speed by up to 0.6%. */
-const CORRECTION_TIME_S = 200;
-const CORRECTION_SHARE = 0.006;
+const CORRECTION_DEADBAND_SIGMA_COUNT = 4;
+/** At a GPS variance of 1 m², a correction takes about 4 s and changes the speed by up to 15%. */
+const CORRECTION_TIME_S = 4;
+const CORRECTION_SHARE = 0.15;
 /** Under 1, so that the distance never decreases. */
 const MAX_CORRECTION_SHARE = 0.9;
 
@@ -125,10 +125,11 @@ export class DistanceFilter {
   /** Returns the part of the pending distance to add to a second of `stepM`. It may be negative. */
   takeCorrectionM(stepM: number, noise: GpsNoise): number {
     const pendingM = this.filter.getMean([[PENDING_M, 1]]);
-    const deadbandM = CORRECTION_DEADBAND_SIGMA_COUNT * Math.sqrt(noise.getVarianceM2());
+    const varianceM2 = noise.getVarianceM2();
+    const deadbandM = CORRECTION_DEADBAND_SIGMA_COUNT * Math.sqrt(varianceM2);
     const significantM = pendingM - clampValue(pendingM, -deadbandM, deadbandM);
-    const timeConstantS = 1 + CORRECTION_TIME_S * noise.diffusionM2PerS;
-    const maxM = stepM * Math.min(MAX_CORRECTION_SHARE, CORRECTION_SHARE / noise.diffusionM2PerS);
+    const timeConstantS = 1 + CORRECTION_TIME_S * varianceM2;
+    const maxM = stepM * Math.min(MAX_CORRECTION_SHARE, CORRECTION_SHARE / varianceM2);
     const correctionM = clampValue(significantM / timeConstantS, -maxM, maxM);
     this.filter.shiftMean(PENDING_M, -correctionM);
     this.filter.shiftMean(START_PENDING_M, -correctionM);

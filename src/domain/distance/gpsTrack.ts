@@ -12,8 +12,11 @@ const MIN_POINT_INTERVAL_S = 0.7;
 /** Long enough to tell walking from drift on a poor signal. */
 const POINT_COUNT = 40;
 
-/** A position that implies this much more than the recent speed, noise aside, is a jump. */
-const MAX_SPEED_GAIN_MPS = 6;
+/**
+ * A position that implies this much more than the recent speed, noise aside, is a jump. The limit
+ * admits a position that lagged for 2 s and catches up: rejecting it would keep only the shortfall.
+ */
+const MAX_SPEED_GAIN_MPS = 9;
 const JUMP_SIGMA_COUNT = 4;
 /** A jump that has not come back by then is the true position, or a vehicle. */
 const MAX_JUMP_DURATION_MS = 8000;

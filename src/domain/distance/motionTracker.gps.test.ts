@@ -103,6 +103,13 @@ describe('bad fixes', () => {
     expect(runOutdoors(200, {transformFix}).lastSample.distanceM).toBeCloseTo(600, 0);
   });
 
+  test('a position that catches up after freezing for 2 s is not a jump', () => {
+    const run = runOutdoors(60);
+    run.recordMovement(2, {transformFix: (fix, t) => offsetFix(fix, 3 * (60 - t), 0)});
+    run.recordMovement(1);
+    expect(run.lastSample.lat).not.toBeNull();
+  });
+
   test('a rejected fix is not stored', () => {
     const run = runOutdoors(60);
     run.recordMovement(1, {transformFix: fix => offsetFix(fix, 0, 40)});
