@@ -49,6 +49,8 @@ const CORRECTION_DEADBAND_SIGMA_COUNT = 4;
 /** At a GPS variance of 1 m², a correction takes about 4 s and changes the speed by up to 15%. */
 const CORRECTION_TIME_S = 4;
 const CORRECTION_SHARE = 0.15;
+/** A correction that no cue depends on yet takes this long. */
+const INITIAL_CORRECTION_TIME_S = 3;
 /** Under 1, so that the distance never decreases. */
 const MAX_CORRECTION_SHARE = 0.9;
 
@@ -130,7 +132,17 @@ export class DistanceFilter {
     const significantM = pendingM - clampValue(pendingM, -deadbandM, deadbandM);
     const timeConstantS = 1 + CORRECTION_TIME_S * varianceM2;
     const maxM = stepM * Math.min(MAX_CORRECTION_SHARE, CORRECTION_SHARE / varianceM2);
-    const correctionM = clampValue(significantM / timeConstantS, -maxM, maxM);
+    return this.subtractPendingM(clampValue(significantM / timeConstantS, -maxM, maxM));
+  }
+
+  /** Like `takeCorrectionM`, but fast: removes the prior scale's error before the first cue. */
+  takeInitialCorrectionM(stepM: number): number {
+    const pendingM = this.filter.getMean([[PENDING_M, 1]]);
+    const maxM = stepM * MAX_CORRECTION_SHARE;
+    return this.subtractPendingM(clampValue(pendingM / INITIAL_CORRECTION_TIME_S, -maxM, maxM));
+  }
+
+  private subtractPendingM(correctionM: number): number {
     this.filter.shiftMean(PENDING_M, -correctionM);
     this.filter.shiftMean(START_PENDING_M, -correctionM);
     return correctionM;

@@ -24,6 +24,9 @@ const MAX_WANDER_CORRELATION_S = 15;
 /** The reported accuracy is a 68% radius (1.5 sigma), and is often optimistic. */
 const ACCURACY_PER_SIGMA = 1.2;
 
+/** Recorded tracks have up to 0.2 m²/s of jitter, and a drift of 5 m has 0.8 or more. */
+const MAX_CLEAN_JITTER_M2_PER_S = 0.3;
+
 /** Long chords cut corners, and short ones add noise: 1 m/√s of noise gets a 10 s chord. */
 const CHORD_S_PER_NOISE = 10;
 const MIN_CHORD_S = 2;
@@ -36,6 +39,8 @@ const MAX_CHORD_S = 10;
 export class GpsNoise {
   /** How fast the variance of the random walk grows. */
   diffusionM2PerS = DEFAULT_DIFFUSION_M2_PER_S;
+  /** True when consecutive fixes agree, as they do under an open sky. */
+  isClean = false;
   private maxVarianceM2 = (DEFAULT_DIFFUSION_M2_PER_S * MAX_WANDER_CORRELATION_S) / 2;
   private accuracyM = Infinity;
   /** From the change of velocity between consecutive fixes. */
@@ -61,6 +66,7 @@ export class GpsNoise {
     if (this.jitter.count >= MIN_READING_COUNT) {
       const jitter = Math.max(MIN_DIFFUSION_M2_PER_S, this.jitter.getMedian() / TWO_AXIS_MEDIAN);
       const wander = this.wander.getMedian() / ONE_AXIS_MEDIAN;
+      this.isClean = jitter < MAX_CLEAN_JITTER_M2_PER_S;
       this.diffusionM2PerS = Math.max(jitter, wander);
       this.maxVarianceM2 =
         Math.max(jitter * MAX_JITTER_CORRELATION_S, wander * MAX_WANDER_CORRELATION_S) / 2;

@@ -1,4 +1,5 @@
 import {Drift, Random} from '../../../dev/simulator/random';
+import {SimulatedGps} from '../../../dev/simulator/simulatedGps';
 import {
   computeErrorPct,
   NO_GPS,
@@ -7,6 +8,7 @@ import {
   STANDING,
   WALKING,
 } from '../../../dev/testing/scriptedRun';
+import {computeMean} from '../arithmetic';
 
 /** Adds an error of 5 m on each axis, which wanders over about 20 s. */
 function createNoisyGps(seed) {
@@ -77,6 +79,29 @@ describe('exact GPS', () => {
   ])('fixes that arrive %s give the same distance', (_, transformFix) => {
     const {distanceM} = runOutdoors(300, {speedMps: 3.6, transformFix}).lastSample;
     expect(computeErrorPct(distanceM, 1080)).toBeLessThan(0.2);
+  });
+});
+
+describe.each([2, 1000 / 390, 3.3, 4.2])('good simulated GPS at %d m/s', speedMps => {
+  function recordRuns(durationS) {
+    return Array.from({length: 20}, (_, seed) => {
+      const gps = new SimulatedGps(new Random(seed));
+      return runOutdoors(durationS, {
+        speedMps,
+        transformFix: () => gps.advanceSecond(speedMps, 'good'),
+      });
+    });
+  }
+
+  test('the scale is established by 28 s, before the first cue', () => {
+    expect(recordRuns(28).map(run => run.tracker.isScaleEstablished())).not.toContain(false);
+  });
+
+  test('the first 30 s are within 4% on average', () => {
+    const errorsPct = recordRuns(30).map(run =>
+      computeErrorPct(run.lastSample.distanceM, 30 * speedMps),
+    );
+    expect(computeMean(errorsPct)).toBeLessThan(4);
   });
 });
 

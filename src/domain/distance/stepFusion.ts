@@ -93,7 +93,10 @@ export class StepFusion {
     if (nowMs !== null) {
       this.comparePath(reading.gait, nowMs);
     }
-    return stepM + this.filter.takeCorrectionM(stepM, this.track.noise);
+    const {noise} = this.track;
+    return noise.isClean && !this.isCalibrated(reading.gait)
+      ? stepM + this.filter.takeInitialCorrectionM(stepM)
+      : stepM + this.filter.takeCorrectionM(stepM, noise);
   }
 
   /** Call for each second without steps. */
@@ -144,9 +147,14 @@ export class StepFusion {
       this.measuredPathS += path.durationS;
       const errorM = Math.sqrt(2 * noise.getVarianceM2());
       const isPrecise = errorM < ESTABLISHED_SCALE_ERROR * this.measuredPathM[gait];
-      if (isPrecise && this.measuredPathS >= MIN_ESTABLISHING_S) {
-        this.gpsEstablishedGaits.add(gait);
-        this.calibratedGaits.add(gait);
+      if (this.measuredPathS >= MIN_ESTABLISHING_S) {
+        // Only a precise scale is stored as evidence, but a clean track is enough to start cues.
+        if (isPrecise) {
+          this.gpsEstablishedGaits.add(gait);
+        }
+        if (isPrecise || noise.isClean) {
+          this.calibratedGaits.add(gait);
+        }
       }
     } else {
       this.filter.startPath();
