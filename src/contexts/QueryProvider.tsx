@@ -1,6 +1,6 @@
 import {focusManager, onlineManager, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {subscribeToAppState} from '../hooks/subscribeToAppState';
 import {useServices} from './services';
 
 function createQueryClient(): QueryClient {
@@ -22,11 +22,6 @@ export function QueryProvider({children}: {children: ReactNode}): ReactElement {
     () => connectivity.watchOnline(isOnline => onlineManager.setOnline(isOnline)),
     [connectivity],
   );
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => subscribeToAppState(state => focusManager.setFocused(state === 'active')), []);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -1,6 +1,6 @@
 import {useCallback, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
 import {useServices} from '../contexts/services';
+import {subscribeToAppState} from './subscribeToAppState';
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -12,10 +12,10 @@ export function useLocalTime(
   const subscribe = useCallback(
     (listener: () => void) => {
       const stopInterval = clock.startInterval(listener, POLL_INTERVAL_MS);
-      const subscription = AppState.addEventListener('change', listener);
+      const unsubscribe = subscribeToAppState(listener);
       return () => {
         stopInterval();
-        subscription.remove();
+        unsubscribe();
       };
     },
     [clock],

@@ -1,14 +1,13 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {subscribeToAppState} from './subscribeToAppState';
 
 /** Calls `listener` when the app returns to the foreground, such as from the system settings. */
 export function useOnForeground(listener: () => void): void {
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
+    return subscribeToAppState(state => {
       if (state === 'active') {
         listener();
       }
     });
-    return () => subscription.remove();
   }, [listener]);
 }

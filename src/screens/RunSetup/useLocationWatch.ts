@@ -3,12 +3,8 @@ import {useMutation} from '@tanstack/react-query';
 import {useEffect, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useAccount} from '../../contexts/account';
+import {subscribeToAppState} from '../../hooks/subscribeToAppState';
 import {useAccountSelector} from '../../store/hooks';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /**
  * While the screen is visible, keeps the location permission current and, with `isGpsNeeded`, asks
